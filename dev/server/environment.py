@@ -1,0 +1,30 @@
+"""Settings and adapters for development. Environment variables override the defaults."""
+
+import os
+from pathlib import Path
+
+from terrafolia.adapters.disk_storage import DiskStorage
+from terrafolia.adapters.interfaces import Adapters
+from terrafolia.core.settings import Settings
+
+DATA_DIRECTORY = Path(__file__).parents[1] / ".data"
+
+DEFAULT_ENVIRONMENT = {
+    "DATABASE_URL": "postgresql://postgres@localhost:5432/terrafolia",
+    "REDIS_URL": "redis://localhost:6379",
+    "SECRET_KEY": "development-only-0123456789-abcdefghij",
+    "MEDIA_DIRECTORY": str(DATA_DIRECTORY / "media"),
+    "CORS_ORIGINS": '["*"]',
+}
+
+
+def load_development_settings() -> Settings:
+    for name, value in DEFAULT_ENVIRONMENT.items():
+        os.environ.setdefault(name, value)
+    return Settings()
+
+
+def create_development_adapters(settings: Settings) -> Adapters:
+    return Adapters(
+        storage=DiskStorage(settings.media_directory),
+    )

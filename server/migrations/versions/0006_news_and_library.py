@@ -1,0 +1,8 @@
+"""News and library."""
+
+revision = "0006"
+down_revision = "0005"
+
+
+def upgrade() -> None:
+    pass

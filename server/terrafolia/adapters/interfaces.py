@@ -1,0 +1,10 @@
+"""What the server needs from outside services. Entry points supply the implementations."""
+
+from dataclasses import dataclass
+
+from terrafolia.adapters.disk_storage import DiskStorage
+
+
+@dataclass(frozen=True)
+class Adapters:
+    storage: DiskStorage

@@ -1,0 +1,11 @@
+"""The adapters of the production entry points."""
+
+from terrafolia.adapters.disk_storage import DiskStorage
+from terrafolia.adapters.interfaces import Adapters
+from terrafolia.core.settings import Settings
+
+
+def create_production_adapters(settings: Settings) -> Adapters:
+    return Adapters(
+        storage=DiskStorage(settings.media_directory),
+    )

@@ -1,0 +1,35 @@
+"""Assembles the ASGI application."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from fastapi import FastAPI
+from fastapi.middleware.cors import CORSMiddleware
+
+from terrafolia.adapters.interfaces import Adapters
+from terrafolia.core.errors import register_error_handlers
+from terrafolia.core.runtime import Runtime
+from terrafolia.core.settings import Settings
+from terrafolia.routes import api_router
+
+
+def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
+    runtime = Runtime(settings, adapters)
+
+    @asynccontextmanager
+    async def manage_lifespan(_app: FastAPI) -> AsyncIterator[None]:
+        yield
+        await runtime.close()
+
+    app = FastAPI(title="Terrafolia", version="1.0.0", lifespan=manage_lifespan)
+    app.state.runtime = runtime
+    register_error_handlers(app)
+    app.include_router(api_router)
+    app.add_middleware(
+        CORSMiddleware,
+        allow_origins=settings.cors_origins,
+        allow_methods=["*"],
+        allow_headers=["Authorization", "Content-Type", "If-None-Match"],
+        expose_headers=["ETag", "Retry-After"],
+    )
+    return app

@@ -1,0 +1,25 @@
+"""The connections and adapters that one process shares between requests, events and jobs."""
+
+from contextlib import AbstractAsyncContextManager
+
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from terrafolia.adapters.interfaces import Adapters
+from terrafolia.core.database import create_engine, open_transaction
+from terrafolia.core.job_queue import JobQueue
+from terrafolia.core.settings import Settings
+
+
+class Runtime:
+    def __init__(self, settings: Settings, adapters: Adapters) -> None:
+        self.settings = settings
+        self.adapters = adapters
+        self.engine = create_engine(settings.database_url)
+        self.job_queue = JobQueue(settings)
+
+    def open_transaction(self) -> AbstractAsyncContextManager[AsyncSession]:
+        return open_transaction(self.engine)
+
+    async def close(self) -> None:
+        await self.job_queue.redis.aclose()
+        await self.engine.dispose()

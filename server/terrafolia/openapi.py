@@ -1,0 +1,18 @@
+"""Prints the OpenAPI document: `python -m terrafolia.openapi`."""
+
+import json
+from typing import Any
+
+from fastapi import FastAPI
+
+from terrafolia.routes import api_router
+
+
+def build_openapi_document() -> dict[str, Any]:
+    app = FastAPI(title="Terrafolia", version="1.0.0")
+    app.include_router(api_router)
+    return app.openapi()
+
+
+if __name__ == "__main__":
+    print(json.dumps(build_openapi_document(), indent=2))

@@ -8,6 +8,7 @@ from terrafolia.adapters.interfaces import Adapters
 from terrafolia.core.database import create_engine, open_transaction
 from terrafolia.core.job_queue import JobQueue
 from terrafolia.core.settings import Settings
+from terrafolia.realtime.server import Realtime
 
 
 class Runtime:
@@ -16,10 +17,12 @@ class Runtime:
         self.adapters = adapters
         self.engine = create_engine(settings.database_url)
         self.job_queue = JobQueue(settings)
+        self.realtime = Realtime(settings)
 
     def open_transaction(self) -> AbstractAsyncContextManager[AsyncSession]:
         return open_transaction(self.engine)
 
     async def close(self) -> None:
+        await self.realtime.close()
         await self.job_queue.redis.aclose()
         await self.engine.dispose()

@@ -20,7 +20,7 @@ RESUBSCRIBE_DELAY_SECONDS = 0.5
 NAMESPACE = "/"
 
 
-class RecoveringRedisManager(AsyncRedisManager):  # type: ignore[misc]
+class RecoveringRedisManager(AsyncRedisManager):
     """Adds disconnecting a room on every worker, and recovery from a Redis outage.
 
     Redis does not replay what was published during an outage. When the subscription is restored

@@ -17,3 +17,12 @@ async def get_current_user(
 
 
 CurrentUser = Annotated[UserAccount, Depends(get_current_user)]
+
+
+async def get_detached_user(token: BearerToken, runtime: RuntimeDependency) -> UserAccount:
+    async with runtime.open_transaction() as session:
+        return await authenticate_token(session, runtime.settings, token)
+
+
+# For routes with slow work, such as hashing: the database connection is already released.
+DetachedUser = Annotated[UserAccount, Depends(get_detached_user)]

@@ -3,6 +3,7 @@
 import os
 from pathlib import Path
 
+from dev.server.fakes.mail import FileMailSender
 from terrafolia.adapters.disk_storage import DiskStorage
 from terrafolia.adapters.interfaces import Adapters
 from terrafolia.core.settings import Settings
@@ -27,4 +28,5 @@ def load_development_settings() -> Settings:
 def create_development_adapters(settings: Settings) -> Adapters:
     return Adapters(
         storage=DiskStorage(settings.media_directory),
+        mail=FileMailSender(DATA_DIRECTORY / "mail"),
     )

@@ -10,6 +10,8 @@ from terrafolia.adapters.interfaces import Adapters
 from terrafolia.core.errors import register_error_handlers
 from terrafolia.core.runtime import Runtime
 from terrafolia.core.settings import Settings
+from terrafolia.files.router import router as files_router
+from terrafolia.regions.place_index import load_place_index
 from terrafolia.routes import api_router
 
 
@@ -18,6 +20,7 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
 
     @asynccontextmanager
     async def manage_lifespan(_app: FastAPI) -> AsyncIterator[None]:
+        load_place_index()
         yield
         await runtime.close()
 
@@ -25,6 +28,7 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     app.state.runtime = runtime
     register_error_handlers(app)
     app.include_router(api_router)
+    app.include_router(files_router)
     app.add_middleware(
         CORSMiddleware,
         allow_origins=settings.cors_origins,

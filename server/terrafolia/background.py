@@ -15,13 +15,16 @@ from terrafolia.core.job_queue import get_queue_name
 from terrafolia.core.jobs import Job
 from terrafolia.core.runtime import Runtime
 from terrafolia.core.settings import Settings
+from terrafolia.mail.jobs import DELIVER_MAIL_JOB
 
 logger = logging.getLogger(__name__)
 
 RECONNECT_DELAY_SECONDS = 2
 
 # The ARQ worker runs these when a request enqueues them, and when the scheduler does.
-WORKER_JOBS: list[Job] = []
+WORKER_JOBS: list[Job] = [
+    DELIVER_MAIL_JOB,
+]
 
 # The scheduler process runs these itself.
 SCHEDULER_JOBS: list[Job] = []

@@ -24,5 +24,5 @@ async def get_detached_user(token: BearerToken, runtime: RuntimeDependency) -> U
         return await authenticate_token(session, runtime.settings, token)
 
 
-# For routes with slow work, such as hashing: the database connection is already released.
+# For routes that must not hold a database connection yet, such as those that hash a password.
 DetachedUser = Annotated[UserAccount, Depends(get_detached_user)]

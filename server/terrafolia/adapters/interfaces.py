@@ -3,8 +3,10 @@
 from dataclasses import dataclass
 
 from terrafolia.adapters.disk_storage import DiskStorage
+from terrafolia.mail.sender import MailSender
 
 
 @dataclass(frozen=True)
 class Adapters:
     storage: DiskStorage
+    mail: MailSender

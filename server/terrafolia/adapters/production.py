@@ -2,10 +2,12 @@
 
 from terrafolia.adapters.disk_storage import DiskStorage
 from terrafolia.adapters.interfaces import Adapters
+from terrafolia.adapters.smtp import SmtpMailSender
 from terrafolia.core.settings import Settings
 
 
 def create_production_adapters(settings: Settings) -> Adapters:
     return Adapters(
         storage=DiskStorage(settings.media_directory),
+        mail=SmtpMailSender(settings),
     )

@@ -5,8 +5,10 @@ from contextlib import AbstractAsyncContextManager
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from terrafolia.adapters.interfaces import Adapters
+from terrafolia.catalogue.cache import CatalogueCache
 from terrafolia.core.database import create_engine, open_transaction
 from terrafolia.core.job_queue import JobQueue
+from terrafolia.core.rate_limits import RateLimiter
 from terrafolia.core.settings import Settings
 from terrafolia.realtime.server import Realtime
 
@@ -16,7 +18,9 @@ class Runtime:
         self.settings = settings
         self.adapters = adapters
         self.engine = create_engine(settings.database_url)
+        self.catalogue_cache = CatalogueCache(self.engine)
         self.job_queue = JobQueue(settings)
+        self.rate_limiter = RateLimiter(settings, self.job_queue.redis)
         self.realtime = Realtime(settings)
 
     def open_transaction(self) -> AbstractAsyncContextManager[AsyncSession]:

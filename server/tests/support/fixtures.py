@@ -14,6 +14,7 @@ from terrafolia.application import create_app
 from terrafolia.core import provisioning
 from terrafolia.core.settings import Settings
 from terrafolia.tables import load_metadata
+from tests.support.mail import RecordingMailSender
 
 DATABASE_URL = os.environ.get("DATABASE_URL", "postgresql://postgres@localhost:5432/terrafolia")
 REDIS_URL = os.environ.get("REDIS_URL", "redis://localhost:6379")
@@ -52,6 +53,7 @@ def settings(database_url, tmp_path):
 def adapters(settings):
     return Adapters(
         storage=DiskStorage(settings.media_directory),
+        mail=RecordingMailSender(),
     )
 
 

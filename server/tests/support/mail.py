@@ -1,0 +1,6 @@
+class RecordingMailSender:
+    def __init__(self):
+        self.sent_mails = []
+
+    async def send_mail(self, mail):
+        self.sent_mails.append(mail)

@@ -37,7 +37,7 @@ def inspect_video(path: Path) -> VideoDetails:
 
 
 def open_container(path: Path) -> InputContainer:
-    return av.open(str(path.resolve()), options=CONTAINER_OPTIONS, metadata_errors="ignore")
+    return av.open(path.resolve(), "r", options=CONTAINER_OPTIONS)
 
 
 def decode_first_frame(container: InputContainer) -> Image.Image:

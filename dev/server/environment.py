@@ -4,7 +4,10 @@ import os
 from pathlib import Path
 
 from dev.server.fakes.mail import FileMailSender
+from dev.server.fakes.push import FakeExpoPushService
+from dev.server.fakes.push_inbox import PushInbox
 from terrafolia.adapters.disk_storage import DiskStorage
+from terrafolia.adapters.expo_push import ExpoPushClient
 from terrafolia.adapters.interfaces import Adapters
 from terrafolia.core.settings import Settings
 
@@ -28,5 +31,6 @@ def load_development_settings() -> Settings:
 def create_development_adapters(settings: Settings) -> Adapters:
     return Adapters(
         storage=DiskStorage(settings.media_directory),
+        push=ExpoPushClient(None, FakeExpoPushService(PushInbox(settings).store_message)),
         mail=FileMailSender(DATA_DIRECTORY / "mail"),
     )

@@ -10,12 +10,16 @@ from arq.worker import Function, Worker, func
 from redis.exceptions import RedisError
 
 from terrafolia.adapters.interfaces import Adapters
+from terrafolia.alerts.jobs import ALERT_JOBS
 from terrafolia.core.columns import get_current_time
 from terrafolia.core.job_queue import get_queue_name
 from terrafolia.core.jobs import Job
 from terrafolia.core.runtime import Runtime
 from terrafolia.core.settings import Settings
 from terrafolia.mail.jobs import DELIVER_MAIL_JOB
+from terrafolia.media.jobs import PURGE_DELETED_CONVERSATIONS_JOB, PURGE_UNUSED_UPLOADS_JOB
+from terrafolia.push.jobs import PUSH_JOBS
+from terrafolia.representatives.jobs import ASSIGN_PENDING_REQUESTS_JOB
 
 logger = logging.getLogger(__name__)
 
@@ -23,6 +27,11 @@ RECONNECT_DELAY_SECONDS = 2
 
 # The ARQ worker runs these when a request enqueues them, and when the scheduler does.
 WORKER_JOBS: list[Job] = [
+    ASSIGN_PENDING_REQUESTS_JOB,
+    PURGE_DELETED_CONVERSATIONS_JOB,
+    PURGE_UNUSED_UPLOADS_JOB,
+    *ALERT_JOBS,
+    *PUSH_JOBS,
     DELIVER_MAIL_JOB,
 ]
 

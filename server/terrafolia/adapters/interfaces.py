@@ -3,10 +3,12 @@
 from dataclasses import dataclass
 
 from terrafolia.adapters.disk_storage import DiskStorage
+from terrafolia.adapters.expo_push import ExpoPushClient
 from terrafolia.mail.sender import MailSender
 
 
 @dataclass(frozen=True)
 class Adapters:
     storage: DiskStorage
+    push: ExpoPushClient
     mail: MailSender

@@ -9,12 +9,15 @@ from redis import Redis
 
 from terrafolia.accounts.tokens import issue_session_token
 from terrafolia.adapters.disk_storage import DiskStorage
+from terrafolia.adapters.expo_push import ExpoPushClient
 from terrafolia.adapters.interfaces import Adapters
 from terrafolia.application import create_app
 from terrafolia.core import provisioning
 from terrafolia.core.settings import Settings
 from terrafolia.tables import load_metadata
 from tests.support.mail import RecordingMailSender
+
+pytest_plugins = ["tests.support.conversation_fixtures", "tests.support.news_fixtures"]
 
 DATABASE_URL = os.environ.get("DATABASE_URL", "postgresql://postgres@localhost:5432/terrafolia")
 REDIS_URL = os.environ.get("REDIS_URL", "redis://localhost:6379")
@@ -50,9 +53,10 @@ def settings(database_url, tmp_path):
 
 
 @pytest.fixture
-def adapters(settings):
+def adapters(settings, push_service):
     return Adapters(
         storage=DiskStorage(settings.media_directory),
+        push=ExpoPushClient(None, push_service),
         mail=RecordingMailSender(),
     )
 

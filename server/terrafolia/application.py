@@ -11,6 +11,7 @@ from terrafolia.core.errors import register_error_handlers
 from terrafolia.core.runtime import Runtime
 from terrafolia.core.settings import Settings
 from terrafolia.files.router import router as files_router
+from terrafolia.realtime.endpoint import mount_socket_endpoint, socket_events
 from terrafolia.regions.place_index import load_place_index
 from terrafolia.routes import api_router
 
@@ -28,6 +29,8 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     app.state.runtime = runtime
     register_error_handlers(app)
     app.include_router(api_router)
+    app.webhooks.include_router(socket_events)
+    mount_socket_endpoint(app, runtime)
     app.include_router(files_router)
     app.add_middleware(
         CORSMiddleware,

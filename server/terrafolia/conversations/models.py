@@ -4,6 +4,7 @@ from uuid import UUID, uuid4
 from sqlalchemy import Column, ForeignKey, Index, Text, UniqueConstraint, text
 from sqlmodel import Field, SQLModel
 
+from terrafolia.accounts.models import Role, UserAccount
 from terrafolia.core.columns import build_timestamp_column, get_current_time
 
 
@@ -34,6 +35,9 @@ class Conversation(SQLModel, table=True):
     )
     unread_user: int = 0
     unread_rep: int = 0
+
+    def get_unread_count(self, participant: UserAccount) -> int:
+        return self.unread_rep if participant.role is Role.REP else self.unread_user
 
 
 class Message(SQLModel, table=True):

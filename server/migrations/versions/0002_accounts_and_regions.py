@@ -7,8 +7,29 @@ from sqlalchemy.dialects import postgresql
 revision = "0002"
 down_revision = "0001"
 
+# Checks nesting, ring length and coordinate types. Topology is checked when regions are loaded.
+POLYGON_FUNCTION = """
+CREATE FUNCTION is_geojson_polygon(geometry jsonb) RETURNS boolean IMMUTABLE STRICT
+RETURN coalesce(
+    jsonb_path_match(
+        CASE geometry ->> 'type'
+            WHEN 'Polygon' THEN jsonb_build_array(geometry -> 'coordinates')
+            WHEN 'MultiPolygon' THEN geometry -> 'coordinates'
+        END,
+        'strict $.size() > 0
+            && !($[*].size() == 0)
+            && !($[*][*].size() < 4)
+            && !($[*][*][*].size() < 2) && !($[*][*][*].size() > 3)
+            && !($[*][*][*][*].type() != "number")',
+        silent => true
+    ),
+    false
+)
+"""
+
 
 def upgrade() -> None:
+    op.execute(POLYGON_FUNCTION)
     op.create_table(
         "region",
         sa.Column("id", sa.Text(), nullable=False),
@@ -28,6 +49,10 @@ def upgrade() -> None:
         sa.CheckConstraint("has_english(name)", name="region_name_needs_english"),
         sa.CheckConstraint("has_known_languages(name)", name="region_name_has_unknown_language"),
         sa.CheckConstraint("has_text_values(name)", name="region_name_must_map_to_text"),
+        sa.CheckConstraint(
+            "is_geojson_polygon(polygon)",
+            name="region_polygon_must_be_geojson_polygon_or_multipolygon",
+        ),
         sa.PrimaryKeyConstraint("id"),
     )
     op.create_index(op.f("ix_region_rep_id"), "region", ["rep_id"], unique=False)
@@ -105,6 +130,10 @@ def upgrade() -> None:
         ),
         sa.CheckConstraint(
             "role = 'rep' OR NOT is_default_inbox", name="default_inbox_must_be_a_representative"
+        ),
+        sa.CheckConstraint(
+            "(lat IS NULL) = (lon IS NULL) AND abs(lat) <= 90 AND abs(lon) <= 180",
+            name="user_account_position_is_invalid",
         ),
         sa.CheckConstraint("email = lower(email)", name="user_account_email_must_be_lower_case"),
         sa.CheckConstraint(

@@ -33,6 +33,10 @@ class UserAccount(SQLModel, table=True):
         CheckConstraint(
             "role = 'rep' OR NOT is_default_inbox", name="default_inbox_must_be_a_representative"
         ),
+        CheckConstraint(
+            "(lat IS NULL) = (lon IS NULL) AND abs(lat) <= 90 AND abs(lon) <= 180",
+            name="user_account_position_is_invalid",
+        ),
         Index(
             "only_one_default_inbox_is_allowed",
             "is_default_inbox",

@@ -27,6 +27,10 @@ class InvalidSessionError(ApiError):
         )
 
 
+def load_signing_key(settings: Settings) -> jwt.Key:
+    return jwt.Key.load(settings.secret_key.get_secret_value(), ALGORITHM)
+
+
 def issue_session_token(settings: Settings, user: UserAccount) -> str:
     claims = {
         "sub": str(user.id),
@@ -34,14 +38,14 @@ def issue_session_token(settings: Settings, user: UserAccount) -> str:
         "ver": user.token_version,
         "exp": get_current_time() + SESSION_LIFETIME,
     }
-    return jwt.encode(claims, settings.secret_key.get_secret_value(), ALGORITHM)
+    return jwt.encode(claims, load_signing_key(settings), ALGORITHM)
 
 
 async def authenticate_token(session: AsyncSession, settings: Settings, token: str) -> UserAccount:
     """Return the owner of `token`, or raise InvalidSessionError."""
     try:
         claims = jwt.decode(
-            token, settings.secret_key.get_secret_value(), [ALGORITHM], audience=SESSION_AUDIENCE
+            token, load_signing_key(settings), [ALGORITHM], audience=SESSION_AUDIENCE
         )
     except jwt.InvalidTokenError as error:
         raise InvalidSessionError from error

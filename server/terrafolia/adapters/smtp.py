@@ -1,6 +1,6 @@
 """Sends mail over SMTP."""
 
-from aiosmtplib import SMTPException, SMTPRecipientsRefused
+from aiosmtplib import SMTPException, SMTPNotSupported, SMTPRecipientsRefused
 from fastapi_mail import (
     ConnectionConfig,
     FastMail,
@@ -40,8 +40,8 @@ class SmtpMailSender:
             is_permanent = code >= MIN_PERMANENT_FAILURE_CODE
             error_class = MailRejectedError if is_permanent else MailUnavailableError
             raise error_class(f"The recipient was refused with SMTP code {code}") from error
-        except ValueError as error:
-            raise MailRejectedError("The recipient address cannot be encoded") from error
+        except (SMTPNotSupported, ValueError) as error:
+            raise MailRejectedError("The server cannot take a non-ASCII recipient") from error
         except (ConnectionErrors, SMTPException, OSError) as error:
             raise MailUnavailableError(f"SMTP failed with {type(error).__name__}") from error
 

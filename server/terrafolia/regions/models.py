@@ -1,7 +1,7 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Column, ForeignKey, Uuid
+from sqlalchemy import CheckConstraint, Column, ForeignKey, Uuid
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlmodel import Field, SQLModel
 
@@ -15,7 +15,14 @@ from terrafolia.core.languages import LanguageMap
 
 
 class Region(SQLModel, table=True):
-    __table_args__ = (build_slug_check("region"), *build_language_map_checks("region", "name"))
+    __table_args__ = (
+        build_slug_check("region"),
+        *build_language_map_checks("region", "name"),
+        CheckConstraint(
+            "is_geojson_polygon(polygon)",
+            name="region_polygon_must_be_geojson_polygon_or_multipolygon",
+        ),
+    )
 
     id: str = Field(sa_column=build_slug_column())
     name: LanguageMap = Field(sa_column=build_language_map_column())

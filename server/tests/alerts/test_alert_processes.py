@@ -1,40 +1,89 @@
+"""The real scheduler and ARQ worker, on a Redis that the test can restart."""
+
 import asyncio
+import socket
+import subprocess
+
+import pytest
 
 from terrafolia.alerts.jobs import record_alerts
 from terrafolia.background import run_scheduler, run_worker
-from terrafolia.push.jobs import deliver_pushes
+from terrafolia.core.settings import Settings
 
+POLL_INTERVAL_SECONDS = 0.1
 TIMEOUT_SECONDS = 60
 
 
-async def test_the_scheduler_and_worker_push_a_published_item(
-    settings, adapters, create_subscriber, publish_news, run_sql, received_pushes
+class RedisProcess:
+    """Keeps nothing on disk, so a restart loses every queued job."""
+
+    def __init__(self):
+        with socket.create_server(("127.0.0.1", 0)) as listener:
+            self.port = listener.getsockname()[1]
+        self.start()
+
+    def start(self):
+        command = ["redis-server", "--bind", "127.0.0.1", "--port", str(self.port), "--save", ""]
+        self.process = subprocess.Popen(command, stdout=subprocess.PIPE, text=True)
+        assert any("Ready to accept connections" in line for line in self.process.stdout)
+
+    def stop(self):
+        self.process.kill()
+        self.process.communicate()
+
+
+@pytest.fixture
+def redis_process():
+    redis_process = RedisProcess()
+    yield redis_process
+    redis_process.stop()
+
+
+@pytest.fixture
+async def start_process(settings, adapters, redis_process):
+    redis_url = f"redis://127.0.0.1:{redis_process.port}"
+    process_settings = Settings(**settings.model_dump() | {"redis_url": redis_url})
+    tasks = []
+    yield lambda run: tasks.append(asyncio.create_task(run(process_settings, adapters)))
+    for task in tasks:
+        task.cancel()
+    await asyncio.wait(tasks)
+
+
+async def wait_until_sent(run_sql, expected_count):
+    for _ in range(int(TIMEOUT_SECONDS / POLL_INTERVAL_SECONDS)):
+        if await run_sql("SELECT count(sent_at) FROM push_notification") == [expected_count]:
+            return
+        await asyncio.sleep(POLL_INTERVAL_SECONDS)
+    pytest.fail(f"{expected_count} pushes were not sent within {TIMEOUT_SECONDS} s")
+
+
+async def test_two_workers_push_a_published_item_once(
+    start_process, create_subscriber, publish_news, run_sql, received_pushes
 ):
     user = await create_subscriber()
     await publish_news()
 
-    tasks = [asyncio.create_task(run(settings, adapters)) for run in (run_worker, run_scheduler)]
-    try:
-        for _ in range(TIMEOUT_SECONDS * 10):
-            if await run_sql("SELECT id FROM push_notification WHERE sent_at IS NOT NULL"):
-                break
-            await asyncio.sleep(0.1)
-    finally:
-        for task in tasks:
-            task.cancel()
-        await asyncio.wait(tasks)
+    for run in (run_worker, run_worker, run_scheduler):
+        start_process(run)
+    await wait_until_sent(run_sql, 1)
 
     assert [push["to"] for push in received_pushes] == [user.push_token]
 
 
-async def test_losing_the_redis_queue_loses_no_push(
-    runtime, create_subscriber, publish_news, received_pushes
+async def test_a_redis_restart_loses_no_push_and_repeats_none(
+    runtime, redis_process, start_process, create_subscriber, publish_news, run_sql, received_pushes
 ):
     await create_subscriber()
-    await publish_news()
+    await publish_news(id="before")
+    start_process(run_worker)
+    start_process(run_scheduler)
+    await wait_until_sent(run_sql, 1)
+
+    redis_process.stop()
+    await publish_news(id="during")
     await record_alerts(runtime)
+    redis_process.start()
+    await wait_until_sent(run_sql, 2)
 
-    await runtime.job_queue.redis.delete(runtime.job_queue.queue_name)
-    await deliver_pushes(runtime)
-
-    assert len(received_pushes) == 1
+    assert [push["data"]["newsItemId"] for push in received_pushes] == ["before", "during"]

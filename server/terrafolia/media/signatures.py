@@ -9,7 +9,7 @@ import jwt
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from terrafolia.accounts.models import UserAccount
-from terrafolia.accounts.tokens import ALGORITHM
+from terrafolia.accounts.tokens import ALGORITHM, load_signing_key
 from terrafolia.core.columns import get_current_time
 from terrafolia.core.errors import ApiError
 from terrafolia.core.settings import Settings
@@ -44,14 +44,14 @@ def issue_signature(
         "conversation": str(conversation_id),
         "exp": expires_at,
     }
-    signature = jwt.encode(claims, settings.secret_key.get_secret_value(), ALGORITHM)
+    signature = jwt.encode(claims, load_signing_key(settings), ALGORITHM)
     return MediaSignatureResponse(signature=signature, expires_at=expires_at)
 
 
 async def verify_signature(session: AsyncSession, settings: Settings, signature: str) -> MediaGrant:
-    secret_key = settings.secret_key.get_secret_value()
+    signing_key = load_signing_key(settings)
     try:
-        claims = jwt.decode(signature, secret_key, [ALGORITHM], audience=SIGNATURE_AUDIENCE)
+        claims = jwt.decode(signature, signing_key, [ALGORITHM], audience=SIGNATURE_AUDIENCE)
     except jwt.InvalidTokenError as error:
         raise InvalidSignatureError from error
     user = await session.get(UserAccount, UUID(claims["sub"]))

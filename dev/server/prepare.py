@@ -10,6 +10,8 @@ from redis.exceptions import RedisError
 from sqlmodel import select
 
 from dev.server.environment import create_development_adapters, load_development_settings
+from dev.server.sample_accounts import load_sample_accounts
+from dev.server.sample_catalogue import load_sample_catalogue
 from terrafolia.core import provisioning
 from terrafolia.core.runtime import Runtime
 from terrafolia.core.settings import Settings
@@ -35,6 +37,8 @@ async def load_samples_if_empty(settings: Settings) -> None:
     async with runtime.open_transaction() as session:
         if (await session.exec(select(Region.id))).first() is None:
             print("Loading the sample catalogue")
+            await load_sample_catalogue(session, runtime.adapters.storage)
+            await load_sample_accounts(session)
     await runtime.close()
 
 

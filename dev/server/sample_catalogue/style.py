@@ -1,0 +1,15 @@
+"""Colours and wording that all generated files share."""
+
+TEXT_COLOUR = "#16181D"
+SECONDARY_COLOUR = "#585F66"
+INVERSE_COLOUR = "#21202B"
+PRIMARY_COLOUR = "#007A5E"
+ACCENT_COLOUR = "#1FCE9F"
+TINT_COLOUR = "#DFF7EF"
+BORDER_COLOUR = "#C9CED1"
+WARNING_COLOUR = "#735A00"
+WARNING_FILL_COLOUR = "#FFF4CC"
+WHITE = "#FFFFFF"
+
+BRAND_NAME = "Terrafolia"
+NOTICE = "Model-labelled demonstration data. Not advice and not a real safety sheet."

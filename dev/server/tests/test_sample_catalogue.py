@@ -27,11 +27,8 @@ RESOURCES = [
     "library-items",
 ]
 CLOSED_MONTHS_IN_SPAIN = {
-    "olive": {11, 12, 1},
-    "almond": {11, 12, 1},
-    "orange": {11, 12, 1},
-    "grapevine": {11, 12, 1, 2},
-    "apple": {11, 12, 1, 2},
+    **{crop_id: {11, 12, 1} for crop_id in ["olive", "almond", "orange"]},
+    **{crop_id: {11, 12, 1, 2} for crop_id in ["grapevine", "apple"]},
     "wheat": {6, 7, 8, 9},
     "rice": {9, 10, 11, 12, 1, 2, 3},
 }

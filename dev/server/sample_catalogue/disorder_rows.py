@@ -6,7 +6,6 @@ from sqlmodel import SQLModel
 
 from dev.server.sample_catalogue.catalogue_content import DisorderContent
 from dev.server.sample_catalogue.files import store_image
-from dev.server.sample_catalogue.reader import IMAGE_DIRECTORY
 from terrafolia.adapters.disk_storage import DiskStorage
 from terrafolia.catalogue.models import Disorder, DisorderImage, SimilarDisorder
 from terrafolia.core.languages import LanguageMap
@@ -35,10 +34,7 @@ def build_disorder_rows(
     for similar_id in disorder.similar_disorder_ids:
         yield SimilarDisorder(disorder_id=disorder.id, similar_disorder_id=similar_id)
     for position, (stage, caption) in enumerate(CAPTIONS_BY_STAGE.items(), start=1):
-        relative_path = f"disorders/{disorder.id}-{stage}.webp"
-        if not (IMAGE_DIRECTORY / relative_path).exists():
-            continue
-        image = store_image(storage, relative_path)
+        image = store_image(storage, f"disorders/{disorder.id}-{stage}.webp")
         yield DisorderImage(
             disorder_id=disorder.id,
             position=position,

@@ -1,0 +1,44 @@
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement, ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider as StoreProvider } from 'react-redux';
+
+import { ToastHost } from '@/components/common/Toast';
+import type { Services } from '@/services';
+import { ServicesContext } from '@/services/ServicesContext';
+
+import { LanguageProvider } from './LanguageProvider';
+import { Navigation } from './Navigation';
+import { useStartup } from './useStartup';
+
+interface AppProps {
+  services: Services;
+  /** Rendered above every screen, inside the providers. */
+  children?: ReactNode;
+}
+
+export function App({ services, children }: AppProps): ReactElement | null {
+  const store = useStartup(services);
+  if (!store) return null;
+
+  return (
+    <ServicesContext value={services}>
+      <StoreProvider store={store}>
+        <LanguageProvider>
+          <GestureHandlerRootView>
+            <SafeAreaProvider>
+              <KeyboardProvider>
+                <StatusBar style="dark" />
+                <Navigation />
+                <ToastHost />
+                {children}
+              </KeyboardProvider>
+            </SafeAreaProvider>
+          </GestureHandlerRootView>
+        </LanguageProvider>
+      </StoreProvider>
+    </ServicesContext>
+  );
+}

@@ -1,0 +1,11 @@
+import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { I18nextProvider } from 'react-i18next';
+
+import { createI18n } from '@/i18n/createI18n';
+import { useLanguage } from '@/i18n/useLanguage';
+
+export function LanguageProvider({ children }: { children: ReactNode }): ReactElement {
+  const language = useLanguage();
+  const i18n = useMemo(() => createI18n(language), [language]);
+  return <I18nextProvider i18n={i18n}>{children}</I18nextProvider>;
+}

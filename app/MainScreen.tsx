@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+
+import { WelcomeScreen } from '@/components/auth/WelcomeScreen';
+import { LocationSetupScreen } from '@/components/location/LocationSetupScreen';
+import { useAppSelector } from '@/store/hooks';
+import { selectLocation } from '@/store/location/locationSlice';
+import { selectIsGuest, selectUser } from '@/store/session/sessionSlice';
+
+import { TabNavigator } from './TabNavigator';
+
+/** The bottom of the stack. Sign-in screens open above it and reveal the next stage on closing. */
+export function MainScreen(): ReactElement {
+  const user = useAppSelector(selectUser);
+  const isGuest = useAppSelector(selectIsGuest);
+  const location = useAppSelector(selectLocation);
+
+  if (!user && !isGuest) return <WelcomeScreen />;
+  if (!location) return <LocationSetupScreen />;
+  return <TabNavigator />;
+}

@@ -1,0 +1,64 @@
+import { Image, type ImageContentFit } from 'expo-image';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+
+import { resolveUrl } from '@/services/apiConnection';
+import { useServices } from '@/services/ServicesContext';
+import { useAppSelector } from '@/store/hooks';
+import { selectIsOnline } from '@/store/network/networkSlice';
+
+import { Icon } from './Icon';
+
+interface RemoteImageProps extends Pick<ViewProps, 'className' | 'style'> {
+  /** A catalogue URL or a local URI. */
+  url: string | null | undefined;
+  /** A smaller version, shown while `url` loads and whenever it cannot. */
+  thumbUrl?: string | null;
+  /** The accessible description. Without it the image is decorative. */
+  label?: string;
+  contentFit?: ImageContentFit;
+  /** Shown when there is no image to display. */
+  placeholder?: ReactNode;
+}
+
+/** Shows the copy that is stored on the phone when there is one. */
+export function RemoteImage({
+  url,
+  thumbUrl,
+  label,
+  contentFit = 'cover',
+  placeholder = <Icon name="image-outline" size={28} color="inactive" />,
+  className = '',
+  style,
+}: RemoteImageProps): ReactElement {
+  const { api, fileCache } = useServices();
+  const isOnline = useAppSelector(selectIsOnline);
+  // A failure holds only for the connection state in which it happened.
+  const [failures, setFailures] = useState<{ uri: string; isOnline: boolean }[]>([]);
+
+  const [uri, thumbUri] = [url, thumbUrl]
+    .flatMap((it) => (it ? (fileCache.getLocalUri(it) ?? resolveUrl(api.origin, it)) : []))
+    .filter(
+      (it) => !failures.some((failure) => failure.uri === it && failure.isOnline === isOnline),
+    );
+
+  return (
+    <View className={`items-center justify-center overflow-hidden ${className}`} style={style}>
+      {uri ? (
+        <Image
+          source={{ uri }}
+          placeholder={thumbUri ? { uri: thumbUri } : undefined}
+          recyclingKey={url}
+          contentFit={contentFit}
+          placeholderContentFit={contentFit}
+          alt={label ?? ''}
+          accessible={label !== undefined}
+          onError={() => setFailures([...failures, { uri, isOnline }])}
+          style={StyleSheet.absoluteFill}
+        />
+      ) : (
+        placeholder
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,50 @@
+/**
+ * Exports server/openapi.json and generates the RTK Query clients from it.
+ * With --check, fails instead if the files on disk were stale.
+ */
+import { execFileSync } from 'node:child_process';
+import { existsSync, readFileSync, writeFileSync } from 'node:fs';
+
+import { generateEndpoints } from '@rtk-query/codegen-openapi';
+
+import { PYTHON_PATH } from './python';
+
+const SCHEMA_PATH = 'server/openapi.json';
+const CLIENTS = [
+  { name: 'publicApi', requiresToken: false },
+  { name: 'accountApi', requiresToken: true },
+];
+
+function getOutputPath(clientName: string): string {
+  return `store/api/generated/${clientName}.ts`;
+}
+
+function readGeneratedFiles(): string {
+  return [SCHEMA_PATH, ...CLIENTS.map(({ name }) => getOutputPath(name))]
+    .map((filePath) => (existsSync(filePath) ? readFileSync(filePath, 'utf8') : ''))
+    .join();
+}
+
+async function generateApi(): Promise<void> {
+  const previousContents = readGeneratedFiles();
+  writeFileSync(SCHEMA_PATH, execFileSync(PYTHON_PATH, ['-m', 'terrafolia.openapi']));
+  for (const { name, requiresToken } of CLIENTS) {
+    await generateEndpoints({
+      schemaFile: SCHEMA_PATH,
+      apiFile: './store/api/baseApis.ts',
+      apiImport: `${name}Base`,
+      exportName: name,
+      outputFile: getOutputPath(name),
+      filterEndpoints: (_name, { operation }) => Boolean(operation.security) === requiresToken,
+      hooks: true,
+      encodePathParams: true,
+      useUnknown: true,
+    });
+  }
+  if (process.argv.includes('--check') && readGeneratedFiles() !== previousContents) {
+    console.error('The generated API files were stale and have been rewritten. Commit them.');
+    process.exitCode = 1;
+  }
+}
+
+void generateApi();

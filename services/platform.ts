@@ -1,0 +1,1 @@
+export { createDeviceServices as createPlatformServices } from './device';

@@ -1,0 +1,1 @@
+export { createBrowserServices as createPlatformServices } from './browser';

@@ -1,0 +1,7 @@
+export const TOKEN_KEY = 'session-token';
+
+export interface TokenStorage {
+  load(): Promise<string | null>;
+  save(token: string): Promise<void>;
+  clear(): Promise<void>;
+}

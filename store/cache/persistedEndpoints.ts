@@ -1,0 +1,12 @@
+/** Query endpoints whose responses are kept between launches. */
+export const PERSISTED_ENDPOINTS = new Set([
+  'listAnalysisTypes',
+  'listCrops',
+  'listDisorders',
+  'listDocuments',
+  'listLibraryItems',
+  'listNutrients',
+  'listProducts',
+  'listRecommendations',
+  'listRegions',
+]);

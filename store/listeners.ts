@@ -1,0 +1,7 @@
+import { addSessionListeners } from './session/sessionListeners';
+import type { StartListening } from './types';
+
+/** Registers the background behaviour of every feature. */
+export function addListeners(startListening: StartListening): void {
+  addSessionListeners(startListening);
+}

@@ -1,0 +1,50 @@
+import { act, render, screen, userEvent } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+
+import { App } from '@/app/App';
+import type { UserResponse } from '@/store/api/generated/accountApi';
+
+import type { Environment } from './environment';
+import { buildUser } from './factories/account';
+import { getToken } from './server/accountRoutes';
+import { buildSetUpEntries } from './storedState';
+
+/** Creates an account on the fake server and leaves the fake phone signed in to it. */
+export function signIn({ services, accounts }: Environment, fields: Partial<UserResponse> = {}) {
+  const user = buildUser(fields);
+  accounts.users.push(user);
+  services.tokenStorage.token = getToken(user);
+  buildSetUpEntries(user).forEach(([key, value]) => services.storage.values.set(key, value));
+  return user;
+}
+
+export function browseAsGuest({ services }: Environment, fields: Partial<UserResponse> = {}) {
+  const entries = buildSetUpEntries(buildUser(fields), { isGuest: true });
+  entries.forEach(([key, value]) => services.storage.values.set(key, value));
+}
+
+/** Launches the whole app, through a deep link when `path` is given. */
+export async function renderApp({ services }: Environment, path?: string) {
+  jest.mocked(Linking.getInitialURL).mockResolvedValue(path ? `terrafolia://${path}` : null);
+  await render(<App services={services} />);
+}
+
+/** Lets storage writes finish, closes the app and launches it on the same phone. */
+export async function restartApp(environment: Environment, path?: string) {
+  await act(() => jest.advanceTimersByTimeAsync(100));
+  await screen.unmount();
+  jest.clearAllTimers();
+  await renderApp(environment, path);
+}
+
+export async function setOnline({ services }: Environment, isOnline: boolean) {
+  await act(async () => services.network.setStatus({ isOnline }));
+}
+
+export async function press(name: string | RegExp, role = 'button') {
+  await userEvent.press(await screen.findByRole(role, { name }));
+}
+
+export async function enterText(label: string | RegExp, text: string) {
+  await userEvent.paste(await screen.findByLabelText(label), text);
+}

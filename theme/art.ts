@@ -1,0 +1,26 @@
+export const art = {
+  clear: require('../assets/art/clear.webp'),
+  crops: require('../assets/art/crops.webp'),
+  documents: require('../assets/art/documents.webp'),
+  fertigation: require('../assets/art/fertigation.webp'),
+  foliar: require('../assets/art/foliar.webp'),
+  identifier: require('../assets/art/identifier.webp'),
+  identifierLeaf: require('../assets/art/identifier-leaf.webp'),
+  laboratory: require('../assets/art/laboratory.webp'),
+  library: require('../assets/art/library.webp'),
+  mostlyClear: require('../assets/art/mostly-clear.webp'),
+  news: require('../assets/art/news.webp'),
+  overcast: require('../assets/art/overcast.webp'),
+  partlyCloudy: require('../assets/art/partly-cloudy.webp'),
+  rain: require('../assets/art/rain.webp'),
+  services: require('../assets/art/services.webp'),
+  showers: require('../assets/art/showers.webp'),
+  snow: require('../assets/art/snow.webp'),
+  temperature: require('../assets/art/temperature.webp'),
+  thunderstorm: require('../assets/art/thunderstorm.webp'),
+  tractor: require('../assets/art/tractor.webp'),
+  weather: require('../assets/art/weather.webp'),
+  wind: require('../assets/art/wind.webp'),
+} satisfies Record<string, number>;
+
+export type ArtName = keyof typeof art;

@@ -1,4 +1,5 @@
 import path from 'node:path';
+
 import sharp from 'sharp';
 
 const ICON_SIZE_PX = 384;

@@ -15,4 +15,3 @@ export const DARK_GREEN = 0x24512f;
 export const VEIN_GREEN = 0x3f8a30;
 export const STEM_GREEN = 0x86a548;
 export const BARK = 0x7d6047;
-export const WHITE = 0xf0ead3;

@@ -2,6 +2,7 @@ import { getPathPoint } from '../math/path';
 import { createRandom } from '../math/random';
 import { createArray } from '../math/scalar';
 import type { Bounds } from '../raster/mesh';
+
 import { DistanceField } from './distanceField';
 import type { LeafShape } from './shape';
 import { traceParallelVeins, traceSecondaryVeins, traceTertiaryVeins } from './venation';

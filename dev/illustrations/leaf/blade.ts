@@ -2,6 +2,7 @@ import { sampleCellBorder, sampleNoise } from '../math/noise';
 import type { Random } from '../math/random';
 import { lerp, smoothstep } from '../math/scalar';
 import type { Colour, Layer, Material, Surface } from '../raster/surface';
+
 import { getAnatomy } from './anatomy';
 import { createPoseTransform, type LeafPose } from './pose';
 import type { LeafShape } from './shape';

@@ -2,6 +2,7 @@ import { sampleNoise } from '../math/noise';
 import { getPathHeading, getPathPoint, movePoint, tracePath, type Point } from '../math/path';
 import { clamp, RADIANS_PER_DEGREE, smoothstep } from '../math/scalar';
 import type { Vector } from '../raster/surface';
+
 import type { LeafShape } from './shape';
 
 /** Deformations of a blade. Angles are in degrees. */

@@ -2,6 +2,7 @@ import { sampleNoise, sampleSpots } from '../math/noise';
 import { lerp, smoothstep } from '../math/scalar';
 import { DARK_BROWN, TAN, VEIN_GREEN, YELLOW } from '../palette';
 import type { Colour } from '../raster/surface';
+
 import type { LeafLayer, LeafPoint } from './blade';
 
 /** An opacity or density in [0, 1] for each point of a blade. */

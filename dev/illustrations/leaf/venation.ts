@@ -10,6 +10,7 @@ import {
 } from '../math/path';
 import type { Random } from '../math/random';
 import { createArray, getItem, lerp } from '../math/scalar';
+
 import type { DistanceField } from './distanceField';
 import type { BranchingPattern, LeafShape } from './shape';
 

@@ -9,6 +9,7 @@ import {
   type Path,
 } from '../math/path';
 import { getItem, smoothstep } from '../math/scalar';
+
 import { getToothHeight, type LeafShape } from './shape';
 
 /** The right half of the margin, as arcs that each run from a sinus to the tip of a lobe. */

@@ -2,7 +2,8 @@ import { sampleNoise } from '../math/noise';
 import { movePoint, type Point } from '../math/path';
 import { smoothstep } from '../math/scalar';
 import type { Colour, Surface } from '../raster/surface';
-import { createFruitTint } from './blemishes';
+
+import { createBlemishes, createFruitTint } from './blemishes';
 import { createFruit, type Fruit, type FruitLayer, type FruitPoint } from './fruit';
 
 export type NutPose = Required<Pick<Fruit, 'centre' | 'radius' | 'heading'>>;
@@ -11,7 +12,7 @@ const AMBER = 0xcf7d14;
 
 /** Round at the stalk end and pointed at the tip. */
 const NUT_SHAPE = {
-  elongation: 1.36,
+  elongation: 1.45,
   getProfile: ({ polar }: FruitPoint) =>
     1 - 0.11 * smoothstep(0.4, 0.8, polar) + 0.2 * smoothstep(0.72, 1.12, polar),
 };
@@ -60,8 +61,8 @@ export function createCutNut(pose: NutPose, gumExtent: number): Surface {
     );
   const paintGum: FruitLayer = (point, material) => {
     const depth = Math.min(
-      0.6 - Math.hypot(point.x, point.y),
-      gumExtent * 1.2 - 0.6 - point.y + point.noise * 0.12,
+      0.66 - Math.hypot(point.x, point.y),
+      gumExtent * 1.3 - 0.66 - point.y + point.noise * 0.12,
     );
     const opacity = smoothstep(-0.015, 0.015, depth);
     material.blend(0x7a3a0e, opacity);
@@ -71,11 +72,16 @@ export function createCutNut(pose: NutPose, gumExtent: number): Surface {
       (smoothstep(-0.02, 0.25, depth) * 0.09 + opacity * point.noise * 0.012) * point.scale;
   };
   const rings = [
-    createRing(0xc5d48c, 0.95),
-    createRing(0xc9a468, 0.76),
-    createRing(0x9a6a3a, 0.62),
-    createRing(0xf8f1d8, 0.585),
+    createRing(0xb4c088, 0.965),
+    createRing(0xc9a468, 0.87),
+    createBlemishes<FruitPoint>(0x7d5630, {
+      spacing: 0.07,
+      radius: 0.28,
+      density: ({ x, y }) => smoothstep(0.87, 0.83, Math.hypot(x, y)),
+    }),
+    createRing(0x8a4f26, 0.69),
+    createRing(0xf8f1d8, 0.65),
   ];
-  const face = { colour: 0x7f9f52, gloss: 0.04, thickness: 0.03, layers: [...rings, paintGum] };
+  const face = { colour: 0x84996a, gloss: 0.04, thickness: 0.03, layers: [...rings, paintGum] };
   return createFruit({ ...NUT_SHAPE, ...pose, ...face });
 }

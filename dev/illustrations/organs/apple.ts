@@ -3,6 +3,7 @@ import { traceArc, type Point } from '../math/path';
 import { smoothstep } from '../math/scalar';
 import { BARK, DARK_BROWN } from '../palette';
 import type { Surface } from '../raster/surface';
+
 import { createBlemishes, createFruitTint } from './blemishes';
 import { createFruit, type FruitLayer, type FruitPoint } from './fruit';
 import { createStem } from './stem';

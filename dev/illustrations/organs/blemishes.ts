@@ -1,6 +1,7 @@
 import { sampleCellBorder, sampleNoise, sampleSpots } from '../math/noise';
 import { smoothstep } from '../math/scalar';
 import type { Colour, Layer } from '../raster/surface';
+
 import type { FruitLayer, FruitPoint } from './fruit';
 
 interface TexturedPoint {

@@ -3,6 +3,7 @@ import type { Path } from '../math/path';
 import type { Random } from '../math/random';
 import { lerp } from '../math/scalar';
 import type { Surface } from '../raster/surface';
+
 import { createShoot, type LeafCondition } from './shoot';
 import type { StemLayer } from './stem';
 
@@ -25,12 +26,12 @@ export function createCompoundLeaf(
   const { rachis, rachisLayers = [], firstPosition = 0.3, leafletAngle = 66 } = leaf;
   const pairs = [
     { position: lerp(firstPosition, 0.86, 0.52), angle: leafletAngle + 12, length: 0.24 },
-    { position: firstPosition, angle: leafletAngle + 20, length: 0.8 },
-    { position: 0.86, angle: leafletAngle, length: 0.94 },
+    { position: firstPosition, angle: leafletAngle + 26, length: 0.88 },
+    { position: 0.86, angle: leafletAngle, length: 1 },
   ];
   const nodes = [
     ...pairs.flatMap((node) => [node, { ...node, angle: -node.angle }]),
-    { position: 1, angle: 0, length: 1.05 },
+    { position: 1, angle: 0, length: 1 },
   ].map((node) => ({ ...node, ...leaf.leaflets }));
   const stem = {
     colour: species.petioleColour,

@@ -3,6 +3,7 @@ import { getPathHeading, getPathPoint, tracePath, type Path, type Point } from '
 import type { Random } from '../math/random';
 import { createArray, lerp, smoothstep } from '../math/scalar';
 import type { Colour, Surface } from '../raster/surface';
+
 import { createStem, type StemLayer } from './stem';
 
 export interface RootSystem {

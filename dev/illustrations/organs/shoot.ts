@@ -1,8 +1,10 @@
 import { createBlade, type LeafLayer, type LeafSpecies } from '../leaf/blade';
 import type { LeafDeformation, LeafPose } from '../leaf/pose';
+import { createTint } from '../leaf/symptoms';
 import { getPathHeading, getPathPoint, traceArc, type Path } from '../math/path';
 import type { Random } from '../math/random';
 import type { Surface } from '../raster/surface';
+
 import { createStem, type StemStyle } from './stem';
 
 /** What a disorder does to a leaf. */
@@ -48,7 +50,7 @@ export function createLeaf(
     length: length * 0.14,
     widthScale: 0.8,
   };
-  const wing = createBlade(species, wingPose, [], random);
+  const wing = createBlade(species, wingPose, [createTint(species.petioleColour)], random);
   return [createStem(petiole, style), wing, blade];
 }
 

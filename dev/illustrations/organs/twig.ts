@@ -2,6 +2,7 @@ import type { LeafSpecies } from '../leaf/blade';
 import { traceArc } from '../math/path';
 import type { Random } from '../math/random';
 import type { Colour, Surface } from '../raster/surface';
+
 import { createShoot, type LeafCondition } from './shoot';
 
 /** Builds a short twig with a large leaf between two smaller ones. */
@@ -13,10 +14,10 @@ export function createTwig(
   spreadAngle = 58,
 ): Surface[] {
   const nodes = [
-    { position: 0.45, angle: -spreadAngle, length: 0.72 },
-    { position: 0.7, angle: spreadAngle, length: 0.78 },
-    { position: 1, angle: -2, length: 1 },
+    { position: 0.3, angle: -spreadAngle, length: 0.8 },
+    { position: 0.68, angle: spreadAngle, length: 0.8 },
+    { position: 1, angle: -2, length: 0.96 },
   ].map((node) => ({ ...node, ...condition }));
   const stem = { colour: stemColour, radius: 0.021 };
-  return createShoot(species, { path: traceArc([0, 0], 8, 0.26, -6), stem, nodes }, random);
+  return createShoot(species, { path: traceArc([0, 0], 16, 0.34, -6), stem, nodes }, random);
 }

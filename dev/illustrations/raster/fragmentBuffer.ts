@@ -1,5 +1,6 @@
 import { Grid } from '../math/grid';
 import { clamp, getItem } from '../math/scalar';
+
 import type { Mesh, Vertex } from './mesh';
 import { Material, type Surface } from './surface';
 

@@ -1,5 +1,6 @@
 import { Grid } from '../math/grid';
 import { clamp } from '../math/scalar';
+
 import type { FragmentBuffer } from './fragmentBuffer';
 
 /** Unit vector towards the light, which is at the upper left. */

@@ -1,4 +1,5 @@
 import { clamp, createArray, getItem } from '../math/scalar';
+
 import { Material, type Surface, type Vector } from './surface';
 
 export interface Vertex {

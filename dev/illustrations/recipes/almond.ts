@@ -10,18 +10,19 @@ import {
 } from '../leaf/symptoms';
 import { getPathPoint, movePoint, traceArc } from '../math/path';
 import type { Random } from '../math/random';
-import { lerp, smoothstep } from '../math/scalar';
+import { createArray, lerp, smoothstep } from '../math/scalar';
 import { createCutNut, createGumDrop, createHull } from '../organs/almond';
 import { createWrinkles } from '../organs/blemishes';
 import { createLeaf, createShoot, type LeafCondition } from '../organs/shoot';
 import { createStem, type StemLayer } from '../organs/stem';
 import * as palette from '../palette';
 import type { Surface } from '../raster/surface';
+
 import type { CropRecipes } from './recipe';
 
 const ALMOND: LeafSpecies = {
   shape: createSimpleShape({
-    halfWidth: 0.15,
+    halfWidth: 0.14,
     baseExponent: 0.7,
     tipExponent: 1.1,
     serrations: [{ count: 36, depth: 0.06 }],
@@ -73,23 +74,30 @@ export const almondRecipes: CropRecipes = {
   'k-deficiency': ({ selectByStage, random }) => {
     const burntTip = selectTip(selectByStage(0.14, 0.26), 0.14);
     const layers = [createTint(0x7fa844), createNecrosis(0x774221, burntTip, { haloWidth: 0.7 })];
-    const boatShape = { curl: selectByStage(140, 195), hook: selectByStage(-50, -85), bend: -8 };
+    const boatShape = {
+      curl: selectByStage(140, 195),
+      widthScale: 1.25,
+      hook: selectByStage(-50, -85),
+      bend: -8,
+    };
     return createSprig({ layers, ...boatShape }, random);
   },
   'zn-deficiency': ({ selectByStage, random }) => {
-    const layers = [createInterveinalChlorosis(0xe2d850, selectByStage(0.14, 0.1))];
+    const layers = [createInterveinalChlorosis(0xe2d850, selectByStage(0.11, 0.08))];
     const mainShoot = traceArc([0, 0], 14, 1, -16);
     const shoots = [
       mainShoot,
-      traceArc(getPathPoint(mainShoot, 0.2), 62, 0.66, -16),
-      traceArc(getPathPoint(mainShoot, 0.32), -58, 0.52, 10),
+      traceArc(getPathPoint(mainShoot, 0.2), 58, 0.66, -26),
+      traceArc(getPathPoint(mainShoot, 0.32), -52, 0.5, 22),
     ];
     return shoots.flatMap((path) => {
-      const nodes = [-100, 98, -66, 64, -32, 32, 0].map((angle) => ({
-        position: 1 - Math.abs(angle) / 1800,
-        angle,
-        length: selectByStage(0.38, 0.3) * random(0.8, 1.05),
-        ruffle: 0.35,
+      const nodes = createArray(9, (index) => ({
+        position: lerp(0.76, 1, index / 8),
+        angle: (index % 2 ? 1 : -1) * (lerp(80, 12, index / 8) + random(-14, 14)),
+        length: selectByStage(0.34, 0.28) * random(0.6, 1.05),
+        bend: random(-60, 50),
+        ruffle: 0.4,
+        widthScale: 1.1,
         layers,
       }));
       const stem = { colour: palette.BARK, radius: 0.017, endRadius: 0.01 };
@@ -111,8 +119,8 @@ export const almondRecipes: CropRecipes = {
     const stem = { colour: palette.BARK, radius: 0.026, layers: [dieback] };
     return [
       ...createShoot(ALMOND, { path: traceArc([-0.62, 0.2], 42, 1.2, 34), stem, nodes }, random),
-      createHull({ centre: [-0.3, 0.02], radius: 0.27, heading: -12 }, HULL_GREEN),
-      createCutNut({ centre: [0.3, 0], radius: 0.4, heading: -18 }, selectByStage(0.35, 0.75)),
+      createHull({ centre: [-0.34, -0.02], radius: 0.27, heading: -12 }, HULL_GREEN),
+      createCutNut({ centre: [0.34, -0.06], radius: 0.4, heading: -18 }, selectByStage(0.32, 0.62)),
     ];
   },
   'salinity-toxicity': ({ selectByStage, random }) => {

@@ -18,6 +18,7 @@ import { createStem } from '../organs/stem';
 import { createTwig } from '../organs/twig';
 import * as palette from '../palette';
 import type { Surface } from '../raster/surface';
+
 import type { CropRecipes } from './recipe';
 
 const APPLE: LeafSpecies = {
@@ -44,11 +45,11 @@ function createAppleTwig(condition: LeafCondition, random: Random): Surface[] {
 
 export const appleRecipes: CropRecipes = {
   'ca-deficiency': ({ selectByStage, random }) => {
-    const pits = createBlemishes<FruitPoint>(0x5e3a1c, {
+    const pits = createBlemishes<FruitPoint>(0x6d4019, {
       spacing: 0.19,
-      radius: selectByStage(0.24, 0.3),
+      radius: selectByStage(0.28, 0.31),
       height: -0.011,
-      density: ({ polar }) => smoothstep(0.36, 0.66, polar) * selectByStage(0.42, 1),
+      density: ({ polar }) => smoothstep(0.36, 0.66, polar) * selectByStage(0.5, 1),
     });
     const leaf = { base: [0.03, 1.02] as const, heading: 62, length: 0.85, bend: 26 };
     return [
@@ -74,8 +75,8 @@ export const appleRecipes: CropRecipes = {
     ];
   },
   'mg-deficiency': ({ selectByStage, random }) => {
-    const reach = selectByStage(0.5, 0.74);
-    const clearance = selectByStage(0.115, 0.065);
+    const reach = selectByStage(0.5, 0.68);
+    const clearance = selectByStage(0.115, 0.08);
     const blotches = createNecrosis(
       0x87502a,
       (point) =>
@@ -84,7 +85,7 @@ export const appleRecipes: CropRecipes = {
           (reach - point.primaryDistance) * 0.5,
           (point.marginDistance - 0.2) * 0.5,
         ),
-      { haloWidth: 0.075, roughness: 0.025 },
+      { haloWidth: 0.11, haloColour: palette.YELLOW_GREEN, roughness: 0.075 },
     );
     return createAppleTwig({ layers: [blotches] }, random);
   },
@@ -95,7 +96,10 @@ export const appleRecipes: CropRecipes = {
   'k-deficiency': ({ selectByStage, random }) => {
     const rim = selectMargin(selectByStage(0.12, 0.3), selectByStage(0.24, 0.42));
     const layers = [createNecrosis(0x9a4526, rim)];
-    return createAppleTwig({ layers, curl: selectByStage(95, 160), ruffle: 0.09 }, random);
+    return createAppleTwig(
+      { layers, curl: selectByStage(110, 175), widthScale: 1.25, ruffle: 0.09 },
+      random,
+    );
   },
   'n-deficiency': ({ selectByStage, random }) => {
     const layers = [createEvenChlorosis(selectByStage(palette.PALE_GREEN, 0xcdcf5c))];

@@ -21,6 +21,7 @@ import { createLeaf, type LeafCondition } from '../organs/shoot';
 import { createStem } from '../organs/stem';
 import * as palette from '../palette';
 import type { Surface } from '../raster/surface';
+
 import type { CropRecipes } from './recipe';
 
 const VINE: LeafSpecies = {

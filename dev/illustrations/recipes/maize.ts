@@ -18,6 +18,7 @@ import { createShoot, type LeafCondition, type LeafNode } from '../organs/shoot'
 import { createStem } from '../organs/stem';
 import * as palette from '../palette';
 import type { Surface } from '../raster/surface';
+
 import type { CropRecipes } from './recipe';
 
 const MAIZE: LeafSpecies = {

@@ -17,6 +17,7 @@ import { createLeaf, createShoot, type LeafCondition, type LeafNode } from '../o
 import { createStem } from '../organs/stem';
 import * as palette from '../palette';
 import type { Surface } from '../raster/surface';
+
 import type { CropRecipes } from './recipe';
 
 const OLIVE: LeafSpecies = {

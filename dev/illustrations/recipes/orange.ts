@@ -21,6 +21,7 @@ import { createStem } from '../organs/stem';
 import { createTwig } from '../organs/twig';
 import * as palette from '../palette';
 import type { Surface } from '../raster/surface';
+
 import type { CropRecipes } from './recipe';
 
 const ORANGE: LeafSpecies = {
@@ -77,7 +78,7 @@ export const orangeRecipes: CropRecipes = {
     return createOrangeTwig({ layers }, random);
   },
   'fe-deficiency': ({ selectByStage, random }) => {
-    const layers = [createVeinNet(selectByStage(0xdcdc62, 0xf0e58e), selectByStage(0.6, 0.4))];
+    const layers = [createVeinNet(selectByStage(0xe4da58, 0xf2e27a), selectByStage(0.55, 0.36))];
     return createOrangeTwig({ layers }, random);
   },
   'zn-deficiency': ({ selectByStage, random }) => {
@@ -111,7 +112,7 @@ export const orangeRecipes: CropRecipes = {
       height: -0.0007,
       density: () => 1,
     });
-    const split = createSplit(selectByStage(0.085, 0.21), selectByStage(0.85, 1.3));
+    const split = createSplit(selectByStage(0.11, 0.22), selectByStage(0.85, 1.3));
     return [
       createStem(traceArc([0, 0.36], -4, 0.42, 24), { colour: TWIG_COLOUR, radius: 0.02 }),
       ...createLeaf(ORANGE, { ...leaf, heading: -58, length: 0.66, bend: -25 }, random),

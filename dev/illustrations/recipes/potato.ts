@@ -21,6 +21,7 @@ import type { LeafCondition } from '../organs/shoot';
 import { createStem, type StemPoint } from '../organs/stem';
 import * as palette from '../palette';
 import type { Surface } from '../raster/surface';
+
 import type { CropRecipes } from './recipe';
 
 const POTATO: LeafSpecies = {
@@ -40,7 +41,7 @@ const POTATO: LeafSpecies = {
   veinOpacity: 0.32,
 };
 
-const RACHIS = traceArc([0, 0], 16, 1.25, -12);
+const RACHIS = traceArc([0, 0], 16, 1.1, -12);
 
 function createPotatoLeaf(leaflets: LeafCondition, random: Random, rachis = RACHIS): Surface[] {
   return createCompoundLeaf(POTATO, { rachis, leaflets }, random);
@@ -54,7 +55,7 @@ function createCutTuber(fleckDensity: number): Surface[] {
     elongation: 1.3,
     heading: 62,
     gloss: 0.06,
-    getProfile: ({ x, y }: FruitPoint) => 1 + sampleNoise(x * 0.45 + 3, y * 0.45) * 0.05,
+    getProfile: ({ x, y }: FruitPoint) => 1 + sampleNoise(x * 0.45 + 3, y * 0.45) * 0.1,
   };
   const flecks = [0.2, 0.085].map((spacing) =>
     createBlemishes<FruitPoint>(0x9c5426, {
@@ -70,10 +71,16 @@ function createCutTuber(fleckDensity: number): Surface[] {
       smoothstep(0.05, 0, Math.abs(getRadius(point) - 0.8 + point.noise * 0.02)),
     ),
     ...flecks,
-    createFruitTint(0xa87c46, (point) => smoothstep(0.965, 0.98, getRadius(point))),
+    createFruitTint(0xa87c46, (point) => smoothstep(0.975, 0.988, getRadius(point))),
   ];
   return [
-    createFruit({ ...outline, centre: [0.66, 0.06], colour: 0xc09558, layers: [skinSpots] }),
+    createFruit({
+      ...outline,
+      radius: 0.76,
+      centre: [0.69, 0.02],
+      colour: 0xc09558,
+      layers: [skinSpots],
+    }),
     createFruit({
       ...outline,
       centre: [0.6, 0.2],
@@ -101,11 +108,14 @@ export const potatoRecipes: CropRecipes = {
   },
   'p-deficiency': ({ selectByStage, random }) => {
     const layers = [
-      createTint(0x244a30),
+      createTint(0x2b5537),
       createPuckering(0, 0.03),
       createTint(0x522a4c, softenRegion(selectMargin(selectByStage(0.14, 0.3)), 0.22)),
     ];
-    return createPotatoLeaf({ layers, sizeScale: 0.82, curl: selectByStage(165, 215) }, random);
+    return createPotatoLeaf(
+      { layers, sizeScale: 0.78, widthScale: 1.35, curl: selectByStage(170, 220) },
+      random,
+    );
   },
   'k-deficiency': ({ selectByStage, random }) => {
     const bronzing = selectByStage(0.55, 0.9);
@@ -154,7 +164,7 @@ export const potatoRecipes: CropRecipes = {
     const leaflets = { layers, sizeScale: 0.58, hook: selectByStage(55, 95), tipCurl: 110 };
     return [
       ...createPotatoLeaf(leaflets, random, traceArc([0.1, 0.5], -16, 0.85, -8)),
-      ...createCutTuber(selectByStage(0.5, 1.15)),
+      ...createCutTuber(selectByStage(0.65, 1.3)),
     ];
   },
   'mn-toxicity': ({ selectByStage, random }) => {
@@ -174,7 +184,10 @@ export const potatoRecipes: CropRecipes = {
       curl: selectByStage(70, 150),
       ruffle: 0.25,
       layers: [
-        createNecrosis(0x84562e, selectTip(selectByStage(0.45, 1.2), 0.3), { haloWidth: 3 }),
+        createNecrosis(0x84562e, selectTip(selectByStage(0.45, 1.2), 0.3), {
+          haloWidth: 6,
+          haloColour: palette.YELLOW_GREEN,
+        }),
       ],
     };
     const livingRachis = traceArc(getPathPoint(stem, 0.36), 62, 1.15, -42);
@@ -196,7 +209,7 @@ export const potatoRecipes: CropRecipes = {
         },
         random,
       ),
-      createStreakedStem(stem, selectByStage(0.4, 0.9)),
+      createStreakedStem(stem, selectByStage(0.55, 1)),
     ];
   },
 };

@@ -11,21 +11,23 @@ import type { Random } from '../math/random';
 import { smoothstep } from '../math/scalar';
 import { createCerealSpecies, createTiller, type Tiller } from '../organs/cereal';
 import { createRoots } from '../organs/roots';
+import type { LeafCondition } from '../organs/shoot';
 import * as palette from '../palette';
 import type { Surface } from '../raster/surface';
+
 import type { CropRecipes } from './recipe';
 
 const RICE = createCerealSpecies(0x47933a, 0.052);
 
 const LAYOUT = {
   young: [
-    { position: 0.9, angle: -9, length: 0.92, bend: 2 },
-    { position: 0.9, angle: 9, length: 1, bend: 5 },
+    { position: 0.9, angle: -12, length: 0.88, bend: 2 },
+    { position: 0.9, angle: 7, length: 0.94, bend: 5 },
   ],
   old: [
-    { position: 0.6, angle: -26, length: 0.95, bend: 10 },
-    { position: 0.6, angle: 26, length: 1.08, bend: 10 },
-    { position: 0.3, angle: 42, length: 1, bend: 16 },
+    { position: 0.42, angle: -24, length: 1, bend: 16 },
+    { position: 0.6, angle: 24, length: 1.05, bend: 18 },
+    { position: 0.22, angle: 38, length: 1, bend: 28 },
   ],
 };
 
@@ -125,9 +127,9 @@ export const riceRecipes: CropRecipes = {
     return [...roots, ...createRiceTiller({ oldLeaves: { layers, widthScale: 1.2 } }, random)];
   },
   'salinity-toxicity': ({ selectByStage, random }) => {
-    const createWhiteTip = (length: number) => ({
-      layers: [createNecrosis(0xf5eed8, selectTip(length, 0.06), { borderColour: palette.TAN })],
-      tipCurl: selectByStage(170, 250),
+    const createWhiteTip = (length: number): LeafCondition => ({
+      layers: [createNecrosis(0xeee3c0, selectTip(length, 0.06), { borderColour: palette.TAN })],
+      tipCurl: selectByStage(130, 210),
       hook: selectByStage(18, 42),
     });
     const oldLeaves = createWhiteTip(selectByStage(0.28, 0.5));

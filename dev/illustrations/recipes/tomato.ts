@@ -19,11 +19,12 @@ import { createLeaf, type LeafCondition } from '../organs/shoot';
 import { createStem } from '../organs/stem';
 import * as palette from '../palette';
 import type { Surface } from '../raster/surface';
+
 import type { CropRecipes } from './recipe';
 
 const TOMATO: LeafSpecies = {
   shape: createSimpleShape({
-    halfWidth: 0.265,
+    halfWidth: 0.285,
     baseExponent: 0.55,
     tipExponent: 1.1,
     serrations: [
@@ -43,8 +44,8 @@ const TOMATO: LeafSpecies = {
 };
 
 const SEPAL: LeafSpecies = { ...TOMATO, petioleLength: 0, veinOpacity: 0, colour: 0x4c8636 };
-const RACHIS = traceArc([0, 0], 18, 1.15, -14);
-const RIPE_FRUIT = { colour: 0xd63a22, gloss: 0.45, elongation: 1.16 };
+const RACHIS = traceArc([0, 0], 18, 1.02, -14);
+const RIPE_FRUIT = { colour: 0xd63a22, gloss: 0.45, elongation: 1.08 };
 
 function createTomatoLeaf(leaflets: LeafCondition, random: Random, species = TOMATO): Surface[] {
   return createCompoundLeaf(species, { rachis: RACHIS, leaflets }, random);
@@ -71,7 +72,7 @@ function createBlossomEndRot(lesionSize: number, colour: number, lesionColour: n
     material.blend(palette.BROWN, opacity);
     material.blend(lesionColour, smoothstep(0, 0.045, depth + ring * 0.004));
     material.gloss *= 1 - opacity * 0.8;
-    material.relief += opacity * (ring * 0.003 + point.noise * 0.012);
+    material.relief += opacity * (ring * 0.005 + point.noise * 0.012);
   };
   return createFruit({
     ...RIPE_FRUIT,
@@ -80,17 +81,17 @@ function createBlossomEndRot(lesionSize: number, colour: number, lesionColour: n
     radius: 1,
     heading: -38,
     tilt: -44,
-    getProfile: (point) => 1 - smoothstep(-0.02, lesionSize, getDepth(point)) * lesionSize * 0.95,
+    getProfile: (point) => 1 - smoothstep(-0.02, lesionSize, getDepth(point)) * lesionSize * 1.05,
     layers: [paintLesion],
   });
 }
 
 export const tomatoRecipes: CropRecipes = {
   'ca-deficiency': ({ selectByStage, random }) => [
-    ...createCalyx(movePoint([0, 0], -38, 1.1), -38, 0.62, random),
+    ...createCalyx(movePoint([0, 0], -38, 1.03), -38, 0.62, random),
     selectByStage(
       createBlossomEndRot(0.13, 0xe0622a, 0x6a3d1e),
-      createBlossomEndRot(0.24, RIPE_FRUIT.colour, 0x2c1d16),
+      createBlossomEndRot(0.24, RIPE_FRUIT.colour, 0x38251a),
     ),
   ],
   'k-deficiency': ({ selectByStage, random }) => {
@@ -100,16 +101,16 @@ export const tomatoRecipes: CropRecipes = {
     const shoulders = createFruitTint(0xe6c53a, ({ polar, noise }) =>
       smoothstep(shoulderEnd + 0.07, shoulderEnd - 0.07, polar + noise * 0.05),
     );
-    const fruit = { centre: [1.12, 0.02] as const, radius: 0.4, tilt: 35, layers: [shoulders] };
+    const fruit = { centre: [1.28, -0.02] as const, radius: 0.4, tilt: 35, layers: [shoulders] };
     return [
       ...createTomatoLeaf({ layers, curl: -30 }, random),
       createFruit({ ...RIPE_FRUIT, ...fruit }),
-      ...createCalyx([1.12, 0.39], 0, 0.2, random),
+      ...createCalyx([1.28, 0.33], 0, 0.2, random),
     ];
   },
   'mg-deficiency': ({ selectByStage, random }) => {
     const colour = selectByStage(0xcfcf52, palette.YELLOW);
-    const deadDistance = selectByStage(1, 0.185);
+    const deadDistance = selectByStage(1, 0.21);
     const layers = [
       createInterveinalChlorosis(colour, selectByStage(0.115, 0.085)),
       createNecrosis(palette.BROWN, (point) => point.veinDistance - deadDistance, {
@@ -123,10 +124,10 @@ export const tomatoRecipes: CropRecipes = {
     return createTomatoLeaf({ layers, sizeScale: selectByStage(0.95, 0.86) }, random);
   },
   'p-deficiency': ({ selectByStage, random }) => {
-    const spread = selectByStage(0.16, 0.42);
+    const spread = selectByStage(0.15, 0.3);
     const layers = [
       createTint(0x4f7458),
-      createTint(0x7a4488, (point) =>
+      createTint(0x74477c, (point) =>
         smoothstep(spread, 0, point.veinDistance + point.coarseNoise * 0.05),
       ),
       createTint(0x4e1c5e, (point) => smoothstep(0.04, 0.01, point.veinDistance)),

@@ -1,3 +1,4 @@
+import type { LeafLayer } from '../leaf/blade';
 import {
   createEvenChlorosis,
   createNecrosis,
@@ -13,20 +14,22 @@ import { traceArc } from '../math/path';
 import type { Random } from '../math/random';
 import { smoothstep } from '../math/scalar';
 import { createCerealSpecies, createTiller, createWheatEar, type Tiller } from '../organs/cereal';
+import type { LeafCondition } from '../organs/shoot';
 import * as palette from '../palette';
 import type { Surface } from '../raster/surface';
+
 import type { CropRecipes } from './recipe';
 
 const WHEAT = createCerealSpecies(0x3f8248, 0.058);
 
 const LAYOUT = {
   young: [
-    { position: 0.9, angle: -7, length: 0.9, bend: -14 },
-    { position: 0.85, angle: 12, length: 1, bend: 24 },
+    { position: 0.9, angle: -12, length: 0.85, bend: -14 },
+    { position: 0.85, angle: 12, length: 0.92, bend: 30 },
   ],
   old: [
-    { position: 0.6, angle: -27, length: 0.95, bend: 16 },
-    { position: 0.4, angle: 34, length: 1, bend: 42 },
+    { position: 0.5, angle: -24, length: 0.95, bend: 30 },
+    { position: 0.28, angle: 30, length: 1, bend: 42 },
   ],
 };
 
@@ -48,7 +51,7 @@ export const wheatRecipes: CropRecipes = {
   },
   'p-deficiency': ({ selectByStage, random }) => {
     const darkBlade = createTint(0x28553c);
-    const createPurpling = (length: number) =>
+    const createPurpling = (length: number): LeafLayer =>
       createTint(palette.PURPLE, softenRegion(selectTip(length, 0.3), 0.8));
     const dyingTip = softenRegion(selectTip(selectByStage(0.16, 0.45)), 0.4);
     const oldLayers = [createPurpling(selectByStage(0.3, 0.65)), createTint(0xc4772c, dyingTip)];
@@ -84,22 +87,22 @@ export const wheatRecipes: CropRecipes = {
     return createWheatTiller({ youngLeaves: { layers, widthScale: 1.25 } }, random);
   },
   'cu-deficiency': ({ selectByStage, random }) => {
-    const deadTip = selectTip(selectByStage(0.28, 0.44));
+    const deadTip = selectTip(selectByStage(0.34, 0.47));
     const youngLeaves = {
-      layers: [createNecrosis(0xf2e9cc, deadTip, { borderColour: palette.TAN, haloWidth: 0.15 })],
-      tipTwist: selectByStage(620, 900),
-      tipCurl: 40,
+      layers: [createNecrosis(0xeadcb2, deadTip, { borderColour: palette.TAN, haloWidth: 0.15 })],
+      tipTwist: selectByStage(560, 740),
+      tipCurl: 70,
     };
     return [
-      ...createWheatEar(traceArc([0.06, 0.15], 4, 0.86, -8), selectByStage(0.25, 0.5)),
+      ...createWheatEar(traceArc([0.09, 0.23], 0, 0.88, -10), selectByStage(0.25, 0.5)),
       ...createTiller(
         WHEAT,
         {
           young: [
-            { position: 0.9, angle: 2, length: 0.98, bend: 12 },
-            { position: 0.7, angle: 22, length: 1, bend: 22 },
+            { position: 0.9, angle: 0, length: 0.98, bend: 12 },
+            { position: 0.7, angle: 22, length: 1.08, bend: 26 },
           ],
-          old: [{ position: 0.4, angle: 46, length: 0.8, bend: 36 }],
+          old: [{ position: 0.4, angle: 48, length: 0.9, bend: 36 }],
         },
         { youngLeaves },
         random,
@@ -107,7 +110,7 @@ export const wheatRecipes: CropRecipes = {
     ];
   },
   'b-toxicity': ({ selectByStage, random }) => {
-    const createDamage = (length: number) => ({
+    const createDamage = (length: number): LeafCondition => ({
       layers: [
         createTint(palette.YELLOW_GREEN, softenRegion(selectTip(length, 0.3), 0.4)),
         createSpots(0x5c3319, {

@@ -1,4 +1,5 @@
 import { createArray } from '../math/scalar';
+
 import { drawCloud } from './landscapes';
 import { drawRoundTree } from './plants';
 import {

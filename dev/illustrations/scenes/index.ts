@@ -1,6 +1,7 @@
 import sharp from 'sharp';
 
 import { createRandom, type Random } from '../math/random';
+
 import { drawFarmyard } from './farmyard';
 import { drawLaboratory } from './laboratory';
 import {

@@ -1,5 +1,6 @@
 import type { Random } from '../math/random';
 import { createArray } from '../math/scalar';
+
 import { drawSeedling } from './plants';
 import {
   drawBackground,

@@ -1,6 +1,7 @@
 import { getPathPoint } from '../math/path';
 import type { Random } from '../math/random';
 import { createArray } from '../math/scalar';
+
 import * as plants from './plants';
 import {
   drawBackground,

@@ -15,8 +15,6 @@ Promise.withResolvers ??= () => {
 const repositoryRoot = path.dirname(__dirname);
 const config = getSentryExpoConfig(__dirname, { includeWebReplay: false });
 config.watchFolders = [repositoryRoot];
-// Serving from the repository root keeps `..` out of asset URLs, which phones would collapse.
-config.server.unstable_serverRoot = repositoryRoot;
 config.resolver.blockList = [
   config.resolver.blockList,
   /[\\/]\.(venv|data|mypy_cache|git)[\\/]/,

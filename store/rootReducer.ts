@@ -7,6 +7,7 @@ import { publicApi } from './api/generated/publicApi';
 import { cacheStatusSlice } from './cache/cacheStatusSlice';
 import { entityTagsSlice } from './cache/entityTagsSlice';
 import { favouritesSlice } from './favourites/favouritesSlice';
+import { fieldsSlice } from './fields/fieldsSlice';
 import { locationSlice } from './location/locationSlice';
 import { networkSlice } from './network/networkSlice';
 import { persistSlice } from './persistSlice';
@@ -19,6 +20,7 @@ const reducers = {
   cacheStatus: cacheStatusSlice.reducer,
   entityTags: entityTagsSlice.reducer,
   favourites: favouritesSlice.reducer,
+  fields: fieldsSlice.reducer,
   location: locationSlice.reducer,
   network: networkSlice.reducer,
   preferences: preferencesSlice.reducer,
@@ -31,6 +33,7 @@ export function createRootReducer(storage: KeyValueStorage): Reducer<RootState> 
   return combineReducers({
     ...reducers,
     favourites: persistSlice(favouritesSlice, storage),
+    fields: persistSlice(fieldsSlice, storage),
     location: persistSlice(locationSlice, storage),
     preferences: persistSlice(preferencesSlice, storage),
     session: persistSlice(sessionSlice, storage, { blacklist: ['token'] }),

@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { useListVisitRequestsQuery } from '@/store/api/generated/accountApi';
+
+import { Icon } from '../common/Icon';
+import { Text } from '../common/Text';
+
+import { useIsRepresentative } from './useIsRepresentative';
+
+/** Leads a representative to the inbox. Null for any other user. */
+export function InboxCard(): ReactElement | null {
+  return useIsRepresentative() ? <InboxSummary /> : null;
+}
+
+function InboxSummary(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { currentData: visits = [] } = useListVisitRequestsQuery();
+  const openVisitCount = visits.filter(({ status }) => status === 'open').length;
+
+  return (
+    <Pressable
+      role="button"
+      onPress={() => navigation.navigate('Inbox')}
+      className="flex-row items-center gap-3.5 rounded-card bg-inverse p-4 active:opacity-80"
+    >
+      <View className="h-[52px] w-[52px] items-center justify-center rounded-full bg-accent">
+        <Icon name="chatbubbles" size={26} color="on-gradient" />
+      </View>
+      <View className="flex-1">
+        <Text variant="heading" color="white">
+          {t('representative.inbox.title')}
+        </Text>
+        {openVisitCount > 0 && (
+          <Text variant="caption" color="on-inverse">
+            {t('representative.inbox.openVisits', { count: openVisitCount })}
+          </Text>
+        )}
+      </View>
+      <Icon name="chevron-forward" size={18} color="on-inverse" />
+    </Pressable>
+  );
+}

@@ -12,6 +12,7 @@ from sqlmodel import select
 from dev.server.environment import create_development_adapters, load_development_settings
 from dev.server.sample_accounts import load_sample_accounts
 from dev.server.sample_catalogue import load_sample_catalogue
+from dev.server.sample_conversations import load_sample_conversations
 from terrafolia.core import provisioning
 from terrafolia.core.runtime import Runtime
 from terrafolia.core.settings import Settings
@@ -35,10 +36,13 @@ def verify_services(settings: Settings) -> None:
 async def load_samples_if_empty(settings: Settings) -> None:
     runtime = Runtime(settings, create_development_adapters(settings))
     async with runtime.open_transaction() as session:
-        if (await session.exec(select(Region.id))).first() is None:
+        is_empty = (await session.exec(select(Region.id))).first() is None
+        if is_empty:
             print("Loading the sample catalogue")
             await load_sample_catalogue(session, runtime.adapters.storage)
             await load_sample_accounts(session)
+    if is_empty:
+        await load_sample_conversations(runtime)
     await runtime.close()
 
 

@@ -32,7 +32,7 @@ async def handle_join(context: EventContext, conversation_id: UUID) -> UnreadUpd
 
 async def handle_send(context: EventContext, request: SendMessageRequest) -> MessageStatusEvent:
     message = await send_message(context.session, context.runtime, context.user, request)
-    return MessageStatusEvent(message=message)
+    return MessageStatusEvent(status="sent", message=message)
 
 
 async def handle_read(context: EventContext, request: ReadRequest) -> UnreadUpdateEvent:

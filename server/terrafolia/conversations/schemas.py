@@ -64,7 +64,7 @@ class ReadRequest(RequestModel):
 
 
 class MessageStatusEvent(ResponseModel):
-    status: Literal["sent"] = "sent"
+    status: Literal["sent"]
     message: MessageResponse
 
 

@@ -96,7 +96,7 @@ async def emit_new_message(
         if user_id is None:
             continue
         if user_id == message.sender_id:
-            status = MessageStatusEvent(message=message)
+            status = MessageStatusEvent(status="sent", message=message)
             emissions.append(realtime.emit_event("message:status", status, get_user_room(user_id)))
         else:
             unread = UnreadUpdateEvent(

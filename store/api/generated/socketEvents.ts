@@ -25,7 +25,7 @@ export type PostMessageNewApiArg = {
 export type PostMessageStatusApiResponse =
   /** status 200 Successful Response */ unknown;
 export type PostMessageStatusApiArg = {
-  messageStatusEventInput: MessageStatusEvent2;
+  messageStatusEvent: MessageStatusEvent;
 };
 export type PostUnreadUpdateApiResponse =
   /** status 200 Successful Response */ unknown;
@@ -98,10 +98,6 @@ export type ReadRequest = {
   conversationId: string;
   /** The last message read */
   sequence: number;
-};
-export type MessageStatusEvent2 = {
-  status?: "sent";
-  message: MessageResponse;
 };
 export type VisitStatus = "open" | "scheduled" | "done" | "cancelled";
 export type VisitUpdateEvent = {

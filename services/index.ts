@@ -1,6 +1,9 @@
 import type { ApiConnection } from './apiConnection';
+import type { AttachmentStore } from './attachmentStore';
+import type { ChatSocket } from './chatSocket';
 import type { FileCache } from './fileCache';
 import type { KeyValueStorage } from './keyValueStorage';
+import type { MediaUploader } from './mediaUploader';
 import type { NetworkMonitor } from './networkMonitor';
 import type { Sharing } from './sharing';
 import type { TokenStorage } from './tokenStorage';
@@ -8,9 +11,12 @@ import type { TokenStorage } from './tokenStorage';
 /** Every source of I/O. An entry point constructs them and hands them to the app. */
 export interface Services {
   api: ApiConnection;
+  attachments: AttachmentStore;
   fileCache: FileCache;
   network: NetworkMonitor;
   sharing: Sharing;
+  socket: ChatSocket;
   storage: KeyValueStorage;
   tokenStorage: TokenStorage;
+  uploader: MediaUploader;
 }

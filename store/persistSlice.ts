@@ -10,7 +10,7 @@ import type { KeyValueStorage } from '@/services/keyValueStorage';
 export function persistSlice<State>(
   slice: { name: string; reducer: Reducer<State> },
   storage: KeyValueStorage,
-  options: Pick<PersistConfig<State>, 'blacklist' | 'version' | 'migrate'> = {},
+  options: Pick<PersistConfig<State>, 'blacklist' | 'version' | 'migrate' | 'transforms'> = {},
 ): Reducer<State> {
   // With the default timeout, a slow read is treated as empty and then overwritten.
   const config = { key: slice.name, storage, version: 1, timeout: 0, ...options };

@@ -1,31 +1,44 @@
-import type { Services } from '@/services';
 
+import { FakeAttachmentStore } from './fakes/FakeAttachmentStore';
+import { FakeChatSocket } from './fakes/FakeChatSocket';
 import { FakeFileCache } from './fakes/FakeFileCache';
 import { FakeNetwork } from './fakes/FakeNetwork';
 import { FakeSharing } from './fakes/FakeSharing';
 import { FakeStorage } from './fakes/FakeStorage';
 import { FakeTokenStorage } from './fakes/FakeTokenStorage';
+import { FakeUploader } from './fakes/FakeUploader';
+import { FakeChatServer } from './server/FakeChatServer';
+import { FakeServer } from './server/FakeServer';
 import { addAccountRoutes } from './server/accountRoutes';
 import { addCatalogueRoutes } from './server/catalogueRoutes';
-import { FakeServer } from './server/FakeServer';
+import { addChatRoutes } from './server/chatRoutes';
+
+import type { Services } from '@/services';
 
 /** A fake phone and a fake server. Both outlive a restart of the app. */
 export function createEnvironment() {
   const network = new FakeNetwork();
   const server = new FakeServer(network);
+  const accounts = addAccountRoutes(server);
+  const chat = new FakeChatServer(accounts);
+  addChatRoutes(server, chat);
   const services = {
     api: { origin: 'https://api.test', fetch: server.fetch },
+    attachments: new FakeAttachmentStore(),
     fileCache: new FakeFileCache(network),
     network,
     sharing: new FakeSharing(),
+    socket: new FakeChatSocket(chat, network),
     storage: new FakeStorage(),
     tokenStorage: new FakeTokenStorage(),
+    uploader: new FakeUploader(chat),
   } satisfies Services;
 
   return {
     services,
     server,
-    accounts: addAccountRoutes(server),
+    accounts,
+    chat,
     catalogue: addCatalogueRoutes(server),
   };
 }

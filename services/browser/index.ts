@@ -2,8 +2,11 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import type { Services } from '..';
 import { createApiConnection } from '../apiConnection';
+import { createSocketIoChatSocket } from '../socketIoChatSocket';
 
+import { createBrowserAttachmentStore } from './attachmentStore';
 import { createBrowserFileCache } from './fileCache';
+import { createBrowserMediaUploader } from './mediaUploader';
 import { browserNetworkMonitor } from './networkMonitor';
 import { browserSharing } from './sharing';
 import { browserTokenStorage } from './tokenStorage';
@@ -11,10 +14,13 @@ import { browserTokenStorage } from './tokenStorage';
 export function createBrowserServices(apiOrigin: string): Services {
   return {
     api: createApiConnection(apiOrigin),
+    attachments: createBrowserAttachmentStore(),
     fileCache: createBrowserFileCache(apiOrigin),
     network: browserNetworkMonitor,
     sharing: browserSharing,
+    socket: createSocketIoChatSocket(apiOrigin),
     storage: AsyncStorage,
     tokenStorage: browserTokenStorage,
+    uploader: createBrowserMediaUploader(apiOrigin),
   };
 }

@@ -2,8 +2,11 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import type { Services } from '..';
 import { createApiConnection } from '../apiConnection';
+import { createSocketIoChatSocket } from '../socketIoChatSocket';
 
+import { createDeviceAttachmentStore } from './attachmentStore';
 import { createDeviceFileCache } from './fileCache';
+import { createDeviceMediaUploader } from './mediaUploader';
 import { createDeviceNetworkMonitor } from './networkMonitor';
 import { deviceSharing } from './sharing';
 import { deviceTokenStorage } from './tokenStorage';
@@ -11,10 +14,13 @@ import { deviceTokenStorage } from './tokenStorage';
 export function createDeviceServices(apiOrigin: string): Services {
   return {
     api: createApiConnection(apiOrigin),
+    attachments: createDeviceAttachmentStore(),
     fileCache: createDeviceFileCache(apiOrigin),
     network: createDeviceNetworkMonitor(apiOrigin),
     sharing: deviceSharing,
+    socket: createSocketIoChatSocket(apiOrigin),
     storage: AsyncStorage,
     tokenStorage: deviceTokenStorage,
+    uploader: createDeviceMediaUploader(apiOrigin),
   };
 }

@@ -1,6 +1,7 @@
 /** Query endpoints whose responses are kept between launches. */
 export const PERSISTED_ENDPOINTS = new Set([
   'listAnalysisTypes',
+  'listConversationPages',
   'listCrops',
   'listDisorders',
   'listDocuments',

@@ -1,0 +1,5 @@
+import { useConversations } from './useConversations';
+
+export function useUnreadMessageCount(): number {
+  return useConversations().totalUnreadCount;
+}

@@ -1,0 +1,67 @@
+import { randomUUID } from 'expo-crypto';
+
+import type { AppThunk } from '../types';
+
+import { attachmentAdded, messageQueued } from './outboxSlice';
+import { selectDraft } from './selectors';
+import type { Destination } from './types';
+
+import {
+  findMediaViolation,
+  findTextViolation,
+  type MediaProperties,
+} from '@/domain/messageLimits';
+
+export interface LocalMedia extends MediaProperties {
+  uri: string;
+}
+
+/** Attaches each file that fits the limits. Resolves with the code of the first that does not. */
+export function attachMedia(
+  threadKey: string,
+  files: LocalMedia[],
+): AppThunk<Promise<string | null>> {
+  return async (dispatch, getState, { attachments }) => {
+    const errorCodes: string[] = [];
+    for (const file of files) {
+      const violation = findMediaViolation(selectDraft(getState(), threadKey).attachments, file);
+      const fileName = violation ? null : await attachments.save(file.uri).catch(() => null);
+      if (fileName === null) {
+        errorCodes.push(violation ?? 'file_not_saved');
+        continue;
+      }
+      const attachment = {
+        fileName,
+        type: file.type,
+        durationSeconds: file.durationSeconds ?? null,
+      };
+      dispatch(attachmentAdded({ threadKey, attachment }));
+    }
+    return errorCodes[0] ?? null;
+  };
+}
+
+/** Moves the draft to the outbox, or keeps it and returns the code of the limit that it breaks. */
+export function queueDraft(senderId: string, destination: Destination): AppThunk<string | null> {
+  return (dispatch, getState) => {
+    const { text, attachments } = selectDraft(getState(), destination.threadKey);
+    const violation =
+      findTextViolation(text, attachments.length) ??
+      attachments
+        .map((it, index) => findMediaViolation(attachments.slice(0, index), it))
+        .find(Boolean);
+    if (violation) return violation;
+    dispatch(
+      messageQueued({
+        ...destination,
+        id: randomUUID(),
+        senderId,
+        text: text.trim(),
+        attachments,
+        createdAt: new Date().toISOString(),
+        failureCode: null,
+      }),
+    );
+    return null;
+  };
+}

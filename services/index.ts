@@ -4,6 +4,7 @@ import type { ChatSocket } from './chatSocket';
 import type { FileCache } from './fileCache';
 import type { KeyValueStorage } from './keyValueStorage';
 import type { MediaUploader } from './mediaUploader';
+import type { MediaPicker } from './mediaPicker';
 import type { NetworkMonitor } from './networkMonitor';
 import type { Sharing } from './sharing';
 import type { TokenStorage } from './tokenStorage';
@@ -13,6 +14,7 @@ export interface Services {
   api: ApiConnection;
   attachments: AttachmentStore;
   fileCache: FileCache;
+  mediaPicker: MediaPicker;
   network: NetworkMonitor;
   sharing: Sharing;
   socket: ChatSocket;

@@ -2,6 +2,7 @@
 import { FakeAttachmentStore } from './fakes/FakeAttachmentStore';
 import { FakeChatSocket } from './fakes/FakeChatSocket';
 import { FakeFileCache } from './fakes/FakeFileCache';
+import { FakeMediaPicker } from './fakes/FakeMediaPicker';
 import { FakeNetwork } from './fakes/FakeNetwork';
 import { FakeSharing } from './fakes/FakeSharing';
 import { FakeStorage } from './fakes/FakeStorage';
@@ -26,6 +27,7 @@ export function createEnvironment() {
     api: { origin: 'https://api.test', fetch: server.fetch },
     attachments: new FakeAttachmentStore(),
     fileCache: new FakeFileCache(network),
+    mediaPicker: new FakeMediaPicker(),
     network,
     sharing: new FakeSharing(),
     socket: new FakeChatSocket(chat, network),

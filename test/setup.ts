@@ -14,6 +14,7 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
 );
+jest.mock('expo-camera', () => ({ CameraView: require('./fakes/FakeCameraView').FakeCameraView }));
 
 setUpTests();
 configure({ asyncUtilTimeout: 3000 });

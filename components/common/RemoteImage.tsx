@@ -1,4 +1,4 @@
-import { Image, type ImageContentFit } from 'expo-image';
+import { Image, type ImageContentFit, type ImageProps } from 'expo-image';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
@@ -9,7 +9,8 @@ import { selectIsOnline } from '@/store/network/networkSlice';
 
 import { Icon } from './Icon';
 
-interface RemoteImageProps extends Pick<ViewProps, 'className' | 'style'> {
+interface RemoteImageProps
+  extends Pick<ViewProps, 'className' | 'style'>, Pick<ImageProps, 'allowDownscaling' | 'onLoad'> {
   /** A catalogue URL or a local URI. */
   url: string | null | undefined;
   /** A smaller version, shown while `url` loads and whenever it cannot. */
@@ -30,6 +31,7 @@ export function RemoteImage({
   placeholder = <Icon name="image-outline" size={28} color="inactive" />,
   className = '',
   style,
+  ...imageProps
 }: RemoteImageProps): ReactElement {
   const { api, fileCache } = useServices();
   const isOnline = useAppSelector(selectIsOnline);
@@ -46,6 +48,7 @@ export function RemoteImage({
     <View className={`items-center justify-center overflow-hidden ${className}`} style={style}>
       {uri ? (
         <Image
+          {...imageProps}
           source={{ uri }}
           placeholder={thumbUri ? { uri: thumbUri } : undefined}
           recyclingKey={url}

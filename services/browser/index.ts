@@ -7,6 +7,7 @@ import { createSocketIoChatSocket } from '../socketIoChatSocket';
 import { createBrowserAttachmentStore } from './attachmentStore';
 import { createBrowserFileCache } from './fileCache';
 import { createBrowserMediaUploader } from './mediaUploader';
+import { browserMediaPicker } from './mediaPicker';
 import { browserNetworkMonitor } from './networkMonitor';
 import { browserSharing } from './sharing';
 import { browserTokenStorage } from './tokenStorage';
@@ -16,6 +17,7 @@ export function createBrowserServices(apiOrigin: string): Services {
     api: createApiConnection(apiOrigin),
     attachments: createBrowserAttachmentStore(),
     fileCache: createBrowserFileCache(apiOrigin),
+    mediaPicker: browserMediaPicker,
     network: browserNetworkMonitor,
     sharing: browserSharing,
     socket: createSocketIoChatSocket(apiOrigin),

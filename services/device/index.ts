@@ -7,6 +7,7 @@ import { createSocketIoChatSocket } from '../socketIoChatSocket';
 import { createDeviceAttachmentStore } from './attachmentStore';
 import { createDeviceFileCache } from './fileCache';
 import { createDeviceMediaUploader } from './mediaUploader';
+import { deviceMediaPicker } from './mediaPicker';
 import { createDeviceNetworkMonitor } from './networkMonitor';
 import { deviceSharing } from './sharing';
 import { deviceTokenStorage } from './tokenStorage';
@@ -16,6 +17,7 @@ export function createDeviceServices(apiOrigin: string): Services {
     api: createApiConnection(apiOrigin),
     attachments: createDeviceAttachmentStore(),
     fileCache: createDeviceFileCache(apiOrigin),
+    mediaPicker: deviceMediaPicker,
     network: createDeviceNetworkMonitor(apiOrigin),
     sharing: deviceSharing,
     socket: createSocketIoChatSocket(apiOrigin),

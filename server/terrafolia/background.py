@@ -20,6 +20,7 @@ from terrafolia.mail.jobs import DELIVER_MAIL_JOB
 from terrafolia.media.jobs import PURGE_DELETED_CONVERSATIONS_JOB, PURGE_UNUSED_UPLOADS_JOB
 from terrafolia.push.jobs import PUSH_JOBS
 from terrafolia.representatives.jobs import ASSIGN_PENDING_REQUESTS_JOB
+from terrafolia.weather.jobs import REFRESH_WEATHER_JOB
 
 logger = logging.getLogger(__name__)
 
@@ -36,7 +37,7 @@ WORKER_JOBS: list[Job] = [
 ]
 
 # The scheduler process runs these itself.
-SCHEDULER_JOBS: list[Job] = []
+SCHEDULER_JOBS: list[Job] = [REFRESH_WEATHER_JOB]
 
 
 def create_worker_function(job: Job, runtime: Runtime) -> Function:

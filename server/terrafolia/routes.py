@@ -14,6 +14,7 @@ from terrafolia.news.router import router as news_router
 from terrafolia.regions.router import router as regions_router
 from terrafolia.representatives.router import router as representatives_router
 from terrafolia.visits.router import router as visits_router
+from terrafolia.weather.router import router as weather_router
 
 api_router = APIRouter(
     prefix="/api/v1",
@@ -31,3 +32,4 @@ api_router.include_router(representatives_router)
 api_router.include_router(conversations_router)
 api_router.include_router(visits_router)
 api_router.include_router(media_router)
+api_router.include_router(weather_router)

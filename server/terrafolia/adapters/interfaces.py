@@ -4,6 +4,7 @@ from dataclasses import dataclass
 
 from terrafolia.adapters.disk_storage import DiskStorage
 from terrafolia.adapters.expo_push import ExpoPushClient
+from terrafolia.adapters.open_meteo import OpenMeteoClient
 from terrafolia.mail.sender import MailSender
 
 
@@ -12,3 +13,4 @@ class Adapters:
     storage: DiskStorage
     push: ExpoPushClient
     mail: MailSender
+    weather: OpenMeteoClient | None = None

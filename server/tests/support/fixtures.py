@@ -17,7 +17,11 @@ from terrafolia.core.settings import Settings
 from terrafolia.tables import load_metadata
 from tests.support.mail import RecordingMailSender
 
-pytest_plugins = ["tests.support.conversation_fixtures", "tests.support.news_fixtures"]
+pytest_plugins = [
+    "tests.support.conversation_fixtures",
+    "tests.support.news_fixtures",
+    "tests.support.weather_fixtures",
+]
 
 DATABASE_URL = os.environ.get("DATABASE_URL", "postgresql://postgres@localhost:5432/terrafolia")
 REDIS_URL = os.environ.get("REDIS_URL", "redis://localhost:6379")
@@ -53,11 +57,12 @@ def settings(database_url, tmp_path):
 
 
 @pytest.fixture
-def adapters(settings, push_service):
+def adapters(settings, push_service, weather_client):
     return Adapters(
         storage=DiskStorage(settings.media_directory),
         push=ExpoPushClient(None, push_service),
         mail=RecordingMailSender(),
+        weather=weather_client,
     )
 
 

@@ -134,6 +134,14 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
+    getWeather: build.query<GetWeatherApiResponse, GetWeatherApiArg>({
+      query: (queryArg) => ({
+        url: `/api/v1/weather`,
+        params: {
+          cell: queryArg.cell,
+        },
+      }),
+    }),
   }),
   overrideExisting: false,
 });
@@ -220,6 +228,12 @@ export type GetRepresentativeApiResponse =
   /** status 200 Successful Response */ RegionContactResponse;
 export type GetRepresentativeApiArg = {
   regionId?: string | null;
+};
+export type GetWeatherApiResponse =
+  /** status 200 Successful Response */ WeatherResponse;
+export type GetWeatherApiArg = {
+  /** A weatherCellId */
+  cell: string;
 };
 export type HealthResponse = {
   status: "ok";
@@ -489,6 +503,28 @@ export type RegionContactResponse = {
   regionName: LanguageMap | null;
   representative: RepresentativeResponse | null;
 };
+export type WeatherDaySource = "observed" | "forecast";
+export type WeatherDayResponse = {
+  regionCellId: string;
+  date: string;
+  tMin: number;
+  tMax: number;
+  precipMm: number;
+  windMs: number;
+  /** Mean from 08:00 to 20:00 local time */
+  daytimeWindMs: number;
+  /** Where the wind comes from, clockwise from north */
+  windDirDeg: number;
+  cloudCoverPercent: number;
+  source: WeatherDaySource;
+};
+export type WeatherResponse = {
+  updatedAt: string;
+  /** The IANA time zone in which `days` are dated */
+  timezone: string;
+  /** 5 past days, today and 6 more, in order. A day with missing hours is absent. */
+  days: WeatherDayResponse[];
+};
 export const {
   useGetHealthQuery,
   useGetReadinessQuery,
@@ -510,4 +546,5 @@ export const {
   useListNewsQuery,
   useGetNewsItemQuery,
   useGetRepresentativeQuery,
+  useGetWeatherQuery,
 } = injectedRtkApi;

@@ -1,4 +1,3 @@
-
 import { FakeAttachmentStore } from './fakes/FakeAttachmentStore';
 import { FakeChatSocket } from './fakes/FakeChatSocket';
 import { FakeFileCache } from './fakes/FakeFileCache';
@@ -10,6 +9,7 @@ import { FakeTokenStorage } from './fakes/FakeTokenStorage';
 import { FakeUploader } from './fakes/FakeUploader';
 import { FakeChatServer } from './server/FakeChatServer';
 import { FakeServer } from './server/FakeServer';
+import { addWeatherRoutes } from './server/weatherRoutes';
 import { addAccountRoutes } from './server/accountRoutes';
 import { addCatalogueRoutes } from './server/catalogueRoutes';
 import { addChatRoutes } from './server/chatRoutes';
@@ -42,6 +42,7 @@ export function createEnvironment() {
     accounts,
     chat,
     catalogue: addCatalogueRoutes(server),
+    weather: addWeatherRoutes(server),
   };
 }
 

@@ -1,5 +1,6 @@
 /** Query endpoints whose responses are kept between launches. */
 export const PERSISTED_ENDPOINTS = new Set([
+  'getWeather',
   'listAnalysisTypes',
   'listConversationPages',
   'listCrops',

@@ -9,4 +9,6 @@ export interface AttachmentStore {
   getUri(fileName: string): Promise<string | null>;
   listFileNames(): Promise<string[]>;
   remove(fileName: string): Promise<void>;
+  /** Discards the cached thumbnails and photos of sent messages. */
+  clearImageCache(): Promise<void>;
 }

@@ -15,6 +15,7 @@ jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
 );
 jest.mock('expo-camera', () => ({ CameraView: require('./fakes/FakeCameraView').FakeCameraView }));
+jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 
 setUpTests();
 configure({ asyncUtilTimeout: 3000 });

@@ -29,5 +29,7 @@ export function createBrowserAttachmentStore(): AttachmentStore {
       objectUrls.delete(fileName);
       await (await openCache()).delete(`/${fileName}`);
     },
+    // A page cannot clear the HTTP cache. Its copies expire and are keyed by the session token.
+    clearImageCache: async () => undefined,
   };
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
 
 import type { AttachmentStore } from '../attachmentStore';
 
@@ -23,6 +24,9 @@ export function createDeviceAttachmentStore(): AttachmentStore {
     async remove(fileName) {
       const file = new File(directory, fileName);
       if (file.exists) file.delete();
+    },
+    async clearImageCache() {
+      await Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]);
     },
   };
 }

@@ -1,6 +1,6 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 
-import { appForegrounded, appStarted } from '../actions';
+import { appForegrounded, appStarted, signedOut } from '../actions';
 import { selectIsOnline } from '../network/networkSlice';
 import { selectIsSessionExpired, selectToken } from '../session/sessionSlice';
 import type { RootState, StartListening } from '../types';
@@ -32,6 +32,11 @@ export function addChatListeners(startListening: StartListening): void {
       if (token) dispatch(openSocket(token));
       else extra.socket.close();
     },
+  });
+
+  startListening({
+    actionCreator: signedOut,
+    effect: (_action, { extra }) => extra.attachments.clearImageCache(),
   });
 
   // Counts come from the database and are never summed from events, which can be lost or reordered.

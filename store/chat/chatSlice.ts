@@ -3,7 +3,6 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { signedOut } from '../actions';
 import { accountApi, type MessageResponse } from '../api/generated/accountApi';
 import type { UnreadUpdateEvent } from '../api/generated/socketEvents';
-import { sessionStarted } from '../session/sessionSlice';
 
 import { mergeMessages, mergePage } from '@/domain/messageHistory';
 
@@ -15,7 +14,6 @@ export interface Thread {
 }
 
 interface ChatState {
-  ownerId: string | null;
   /** By conversation id. */
   threads: Record<string, Thread>;
   /** By thread key: where the last message went. It is known before the list is fetched again. */
@@ -24,7 +22,6 @@ interface ChatState {
 }
 
 const initialState: ChatState = {
-  ownerId: null,
   threads: {},
   conversationIds: {},
   isSocketConnected: false,
@@ -64,10 +61,6 @@ export const chatSlice = createSlice({
   extraReducers: (builder) =>
     builder
       .addCase(signedOut, () => initialState)
-      .addCase(sessionStarted, (state, { payload: { user } }) => {
-        if (state.ownerId === null || state.ownerId === user.id) state.ownerId = user.id;
-        else Object.assign(state, { ownerId: user.id, threads: {}, conversationIds: {} });
-      })
       .addMatcher(accountApi.endpoints.listMessages.matchFulfilled, (state, { meta, payload }) => {
         const { conversationId } = meta.arg.originalArgs;
         const thread = advanceThread(state, conversationId, payload.items.at(-1)?.sequence ?? 0);

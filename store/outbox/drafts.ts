@@ -2,7 +2,7 @@ import { randomUUID } from 'expo-crypto';
 
 import type { AppThunk } from '../types';
 
-import { attachmentAdded, messageQueued } from './outboxSlice';
+import { attachmentAdded, draftTextChanged, messageQueued } from './outboxSlice';
 import { selectDraft } from './selectors';
 import type { Destination } from './types';
 
@@ -38,6 +38,15 @@ export function attachMedia(
       dispatch(attachmentAdded({ threadKey, attachment }));
     }
     return errorCodes[0] ?? null;
+  };
+}
+
+/** Adds a prepared question to the draft, after whatever the user had already typed. */
+export function appendDraftText(threadKey: string, text: string): AppThunk {
+  return (dispatch, getState) => {
+    const typedText = selectDraft(getState(), threadKey).text.trim();
+    if (typedText.includes(text.trim())) return;
+    dispatch(draftTextChanged({ threadKey, text: [typedText, text].filter(Boolean).join('\n\n') }));
   };
 }
 

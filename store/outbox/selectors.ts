@@ -1,20 +1,17 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { selectUser } from '../session/sessionSlice';
 import type { RootState } from '../types';
 
 import type { Draft, OutboxMessage } from './types';
 
 const EMPTY_DRAFT: Draft = { text: '', attachments: [] };
 
-/** After a session expires, another account can sign in. It neither sees nor sends these. */
-export const selectOutboxMessages = createSelector(
-  [(state: RootState) => state.outbox.messages, (state: RootState) => selectUser(state)?.id],
-  (messages, userId) => messages.filter(({ senderId }) => senderId === userId),
-);
+export function selectOutboxMessages(state: RootState): OutboxMessage[] {
+  return state.outbox.messages;
+}
 
 export const selectUsedFileNames = createSelector(
-  [(state: RootState) => state.outbox.messages, (state: RootState) => state.outbox.drafts],
+  [selectOutboxMessages, (state: RootState) => state.outbox.drafts],
   (messages, drafts) =>
     [...messages, ...Object.values(drafts)].flatMap(({ attachments }) =>
       attachments.map(({ fileName }) => fileName),

@@ -1,0 +1,106 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, TextInput, View } from 'react-native';
+
+import { countCharacters, MAX_PHOTO_COUNT, MAX_TEXT_LENGTH } from '@/domain/messageLimits';
+import { useFormat } from '@/i18n/useFormat';
+import type { Destination } from '@/store/outbox/types';
+import { colors } from '@/theme';
+
+import { IconButton } from '../common/IconButton';
+import { Notice } from '../common/Notice';
+import { Text } from '../common/Text';
+import { MediaFailureNotice } from '../media/MediaFailureNotice';
+import { useMediaCapture } from '../media/useMediaCapture';
+
+import { AttachmentPreviews } from './AttachmentPreviews';
+import { useChatErrorMessage } from './useChatErrorMessage';
+import { useDraft } from './useDraft';
+
+const COUNTER_THRESHOLD = MAX_TEXT_LENGTH - 200;
+
+interface ComposerProps {
+  senderId: string;
+  destination: Destination;
+}
+
+export function Composer({ senderId, destination }: ComposerProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormat();
+  const getErrorMessage = useChatErrorMessage();
+  const draft = useDraft(senderId, destination);
+  const capture = useMediaCapture({
+    onPicked: draft.attachFiles,
+    allowsVideo: true,
+    selectionLimit: Math.max(1, MAX_PHOTO_COUNT - draft.attachments.length),
+  });
+  const isBusy = capture.isProcessing || draft.isAttaching;
+  const characterCount = countCharacters(draft.text);
+
+  function send(): void {
+    capture.clearFailure();
+    draft.send();
+  }
+
+  return (
+    <>
+      {capture.failure && <MediaFailureNotice failure={capture.failure} />}
+      {draft.errorCode && <Notice tone="error" message={getErrorMessage(draft.errorCode)} />}
+      {draft.attachments.length > 0 && (
+        <AttachmentPreviews attachments={draft.attachments} onRemove={draft.removeAttachment} />
+      )}
+      {characterCount > COUNTER_THRESHOLD && (
+        <Text
+          variant="small"
+          color={characterCount > MAX_TEXT_LENGTH ? 'error' : 'secondary'}
+          className="text-right"
+        >
+          {formatNumber(characterCount)} / {formatNumber(MAX_TEXT_LENGTH)}
+        </Text>
+      )}
+      <View className="flex-row items-end gap-2">
+        <View className="pb-0.5">
+          <IconButton
+            icon="camera-outline"
+            label={t('chat.composer.camera')}
+            isDisabled={isBusy}
+            onPress={capture.openCamera}
+          />
+        </View>
+        <View className="flex-1 flex-row items-end rounded-3xl bg-input pl-4">
+          <TextInput
+            multiline
+            aria-label={t('chat.composer.message')}
+            placeholder={t('chat.composer.message')}
+            placeholderTextColor={colors.secondary}
+            value={draft.text}
+            onChangeText={draft.setText}
+            className="max-h-36 min-h-12 min-w-0 flex-1 py-[13px] font-medium text-[16px] leading-[22px] text-ink web:outline-none web:[field-sizing:content]"
+          />
+          <View className="h-12 w-12 items-center justify-center">
+            {isBusy ? (
+              <ActivityIndicator aria-label={t('common.loading')} color={colors.primary} />
+            ) : (
+              <IconButton
+                icon="image-outline"
+                label={t('chat.composer.gallery')}
+                surface="none"
+                onPress={capture.openGallery}
+              />
+            )}
+          </View>
+        </View>
+        <View className="pb-0.5">
+          <IconButton
+            icon="arrow-up"
+            label={t('chat.composer.send')}
+            surface="dark"
+            isDisabled={isBusy}
+            onPress={send}
+          />
+        </View>
+      </View>
+      {capture.cameraModal}
+    </>
+  );
+}

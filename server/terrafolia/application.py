@@ -1,5 +1,6 @@
 """Assembles the ASGI application."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -22,6 +23,8 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     @asynccontextmanager
     async def manage_lifespan(_app: FastAPI) -> AsyncIterator[None]:
         load_place_index()
+        # Otherwise each full collection rescans every startup object and stalls requests.
+        gc.freeze()
         yield
         await runtime.close()
 

@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
+import { NotificationHost } from '@/components/notifications/NotificationHost';
 import { linking } from '@/navigation/linking';
 import { colors } from '@/theme';
 
@@ -12,13 +13,16 @@ const NAVIGATION_THEME = {
 };
 
 export function Navigation(): ReactElement {
+  const [isReady, setIsReady] = useState(false);
   return (
     <NavigationContainer
       theme={NAVIGATION_THEME}
       linking={linking}
+      onReady={() => setIsReady(true)}
       documentTitle={{ formatter: () => 'Terrafolia' }}
     >
       <RootNavigator />
+      {isReady && <NotificationHost />}
     </NavigationContainer>
   );
 }

@@ -2,10 +2,12 @@ import type { ApiConnection } from './apiConnection';
 import type { AttachmentStore } from './attachmentStore';
 import type { ChatSocket } from './chatSocket';
 import type { FileCache } from './fileCache';
+import type { GeolocationService } from './geolocation';
 import type { KeyValueStorage } from './keyValueStorage';
 import type { MediaUploader } from './mediaUploader';
 import type { MediaPicker } from './mediaPicker';
 import type { NetworkMonitor } from './networkMonitor';
+import type { NotificationService } from './notifications';
 import type { Sharing } from './sharing';
 import type { TokenStorage } from './tokenStorage';
 
@@ -14,8 +16,10 @@ export interface Services {
   api: ApiConnection;
   attachments: AttachmentStore;
   fileCache: FileCache;
+  geolocation: GeolocationService;
   mediaPicker: MediaPicker;
   network: NetworkMonitor;
+  notifications: NotificationService;
   sharing: Sharing;
   socket: ChatSocket;
   storage: KeyValueStorage;

@@ -1,6 +1,7 @@
 import { combineReducers, type Reducer, type StateFromReducersMapObject } from '@reduxjs/toolkit';
 
 
+import { alertsSlice } from './alerts/alertsSlice';
 import { accountApi } from './api/generated/accountApi';
 import { publicApi } from './api/generated/publicApi';
 import { cacheStatusSlice } from './cache/cacheStatusSlice';
@@ -11,9 +12,12 @@ import { favouritesSlice } from './favourites/favouritesSlice';
 import { fieldsSlice } from './fields/fieldsSlice';
 import { locationSlice } from './location/locationSlice';
 import { networkSlice } from './network/networkSlice';
+import { notificationsSlice } from './notifications/notificationsSlice';
 import { outboxSlice } from './outbox/outboxSlice';
+import { offlineSlice } from './offline/offlineSlice';
 import { persistSlice } from './persistSlice';
 import { preferencesSlice } from './preferences/preferencesSlice';
+import { emailDraftSlice } from './session/emailDraftSlice';
 import { sessionSlice } from './session/sessionSlice';
 
 import type { KeyValueStorage } from '@/services/keyValueStorage';
@@ -21,14 +25,18 @@ import type { KeyValueStorage } from '@/services/keyValueStorage';
 const reducers = {
   accountApi: accountApi.reducer,
   publicApi: publicApi.reducer,
+  alerts: alertsSlice.reducer,
   cacheStatus: cacheStatusSlice.reducer,
   chat: chatSlice.reducer,
+  emailDraft: emailDraftSlice.reducer,
   entityTags: entityTagsSlice.reducer,
   favourites: favouritesSlice.reducer,
   fields: fieldsSlice.reducer,
   location: locationSlice.reducer,
   network: networkSlice.reducer,
+  notifications: notificationsSlice.reducer,
   outbox: outboxSlice.reducer,
+  offline: offlineSlice.reducer,
   preferences: preferencesSlice.reducer,
   session: sessionSlice.reducer,
 };
@@ -38,6 +46,7 @@ export type RootState = StateFromReducersMapObject<typeof reducers>;
 export function createRootReducer(storage: KeyValueStorage): Reducer<RootState> {
   return combineReducers({
     ...reducers,
+    alerts: persistSlice(alertsSlice, storage),
     chat: persistSlice(chatSlice, storage, {
       blacklist: ['isSocketConnected'],
       transforms: [threadsTransform],
@@ -45,7 +54,9 @@ export function createRootReducer(storage: KeyValueStorage): Reducer<RootState> 
     favourites: persistSlice(favouritesSlice, storage),
     fields: persistSlice(fieldsSlice, storage),
     location: persistSlice(locationSlice, storage),
+    notifications: persistSlice(notificationsSlice, storage, { blacklist: ['permission'] }),
     outbox: persistSlice(outboxSlice, storage, { blacklist: ['activeUpload'] }),
+    offline: persistSlice(offlineSlice, storage, { blacklist: ['progress'] }),
     preferences: persistSlice(preferencesSlice, storage),
     session: persistSlice(sessionSlice, storage, { blacklist: ['token'] }),
   });

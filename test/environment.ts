@@ -3,6 +3,7 @@ import { FakeChatSocket } from './fakes/FakeChatSocket';
 import { FakeFileCache } from './fakes/FakeFileCache';
 import { FakeMediaPicker } from './fakes/FakeMediaPicker';
 import { FakeNetwork } from './fakes/FakeNetwork';
+import { FakeNotifications } from './fakes/FakeNotifications';
 import { FakeSharing } from './fakes/FakeSharing';
 import { FakeStorage } from './fakes/FakeStorage';
 import { FakeTokenStorage } from './fakes/FakeTokenStorage';
@@ -13,6 +14,7 @@ import { addWeatherRoutes } from './server/weatherRoutes';
 import { addAccountRoutes } from './server/accountRoutes';
 import { addCatalogueRoutes } from './server/catalogueRoutes';
 import { addChatRoutes } from './server/chatRoutes';
+import { addNewsRoutes } from './server/newsRoutes';
 
 import type { Services } from '@/services';
 
@@ -29,6 +31,7 @@ export function createEnvironment() {
     fileCache: new FakeFileCache(network),
     mediaPicker: new FakeMediaPicker(),
     network,
+    notifications: new FakeNotifications(network),
     sharing: new FakeSharing(),
     socket: new FakeChatSocket(chat, network),
     storage: new FakeStorage(),
@@ -42,6 +45,7 @@ export function createEnvironment() {
     accounts,
     chat,
     catalogue: addCatalogueRoutes(server),
+    news: addNewsRoutes(server, accounts, services.notifications),
     weather: addWeatherRoutes(server),
   };
 }

@@ -16,6 +16,7 @@ jest.mock('@react-native-community/netinfo', () =>
 );
 jest.mock('expo-camera', () => ({ CameraView: require('./fakes/FakeCameraView').FakeCameraView }));
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+jest.mock('expo-video', () => require('./fakes/fakeVideo'));
 
 setUpTests();
 configure({ asyncUtilTimeout: 3000 });

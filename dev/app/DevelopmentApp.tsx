@@ -5,11 +5,21 @@ import type { Services } from '@/services';
 import { createPlatformServices } from '@/services/platform';
 
 import { apiOrigin } from './apiOrigin';
+import { DevelopmentNotifications } from './DevelopmentNotifications';
+import { PushBanner } from './PushBanner';
+
+const platformServices = createPlatformServices(apiOrigin);
+const notifications = new DevelopmentNotifications(platformServices);
 
 const services: Services = {
-  ...createPlatformServices(apiOrigin),
+  ...platformServices,
+  notifications,
 };
 
 export function DevelopmentApp(): ReactElement {
-  return <App services={services} />;
+  return (
+    <App services={services}>
+      <PushBanner service={notifications} />
+    </App>
+  );
 }

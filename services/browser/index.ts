@@ -6,9 +6,11 @@ import { createSocketIoChatSocket } from '../socketIoChatSocket';
 
 import { createBrowserAttachmentStore } from './attachmentStore';
 import { createBrowserFileCache } from './fileCache';
+import { browserGeolocation } from './geolocation';
 import { createBrowserMediaUploader } from './mediaUploader';
 import { browserMediaPicker } from './mediaPicker';
 import { browserNetworkMonitor } from './networkMonitor';
+import { browserNotifications } from './notifications';
 import { browserSharing } from './sharing';
 import { browserTokenStorage } from './tokenStorage';
 
@@ -17,8 +19,10 @@ export function createBrowserServices(apiOrigin: string): Services {
     api: createApiConnection(apiOrigin),
     attachments: createBrowserAttachmentStore(),
     fileCache: createBrowserFileCache(apiOrigin),
+    geolocation: browserGeolocation,
     mediaPicker: browserMediaPicker,
     network: browserNetworkMonitor,
+    notifications: browserNotifications,
     sharing: browserSharing,
     socket: createSocketIoChatSocket(apiOrigin),
     storage: AsyncStorage,

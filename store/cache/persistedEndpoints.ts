@@ -1,12 +1,14 @@
 /** Query endpoints whose responses are kept between launches. */
 export const PERSISTED_ENDPOINTS = new Set([
   'getWeather',
+  'listAlertPages',
   'listAnalysisTypes',
   'listConversationPages',
   'listCrops',
   'listDisorders',
   'listDocuments',
   'listLibraryItems',
+  'listNewsPages',
   'listNutrients',
   'listProducts',
   'listRecommendations',

@@ -1,0 +1,24 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import { signedOut } from '../actions';
+
+/** `pendingReadIds` are news items that were opened and that the server has not confirmed yet. */
+const initialState = { pendingReadIds: [] as string[] };
+
+export const alertsSlice = createSlice({
+  name: 'alerts',
+  initialState,
+  reducers: {
+    alertRead(state, { payload }: PayloadAction<string>) {
+      if (!state.pendingReadIds.includes(payload)) state.pendingReadIds.push(payload);
+    },
+    alertReadConfirmed(state, { payload }: PayloadAction<string>) {
+      state.pendingReadIds = state.pendingReadIds.filter((id) => id !== payload);
+    },
+  },
+  extraReducers: (builder) => builder.addCase(signedOut, () => initialState),
+  selectors: { selectPendingReadIds: (state) => state.pendingReadIds },
+});
+
+export const { alertRead, alertReadConfirmed } = alertsSlice.actions;
+export const { selectPendingReadIds } = alertsSlice.selectors;

@@ -19,6 +19,7 @@ import { persistSlice } from './persistSlice';
 import { preferencesSlice } from './preferences/preferencesSlice';
 import { emailDraftSlice } from './session/emailDraftSlice';
 import { sessionSlice } from './session/sessionSlice';
+import { visitDraftSlice } from './visits/visitDraftSlice';
 
 import type { KeyValueStorage } from '@/services/keyValueStorage';
 
@@ -39,6 +40,7 @@ const reducers = {
   offline: offlineSlice.reducer,
   preferences: preferencesSlice.reducer,
   session: sessionSlice.reducer,
+  visitDraft: visitDraftSlice.reducer,
 };
 
 export type RootState = StateFromReducersMapObject<typeof reducers>;
@@ -59,5 +61,6 @@ export function createRootReducer(storage: KeyValueStorage): Reducer<RootState> 
     offline: persistSlice(offlineSlice, storage, { blacklist: ['progress'] }),
     preferences: persistSlice(preferencesSlice, storage),
     session: persistSlice(sessionSlice, storage, { blacklist: ['token'] }),
+    visitDraft: persistSlice(visitDraftSlice, storage),
   });
 }

@@ -6,23 +6,29 @@ import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 import { Button } from '../common/Button';
 
+import { UnreadBadge } from './UnreadBadge';
+import { useUnreadCounts } from './useUnreadCounts';
+
 /** Message and Request visit, side by side while both labels fit. */
-export function ContactActions({ isCompact = false }: { isCompact?: boolean }): ReactElement {
+export function ContactActions(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const { currentCount } = useUnreadCounts();
   return (
     <View className="flex-row flex-wrap gap-2">
-      <Button
-        label={t('representative.message')}
-        icon="chatbubble-outline"
-        isCompact={isCompact}
-        className="grow"
-        onPress={() => navigation.navigate('Conversation')}
-      />
+      <View className="grow">
+        <Button
+          label={t('representative.message')}
+          icon="chatbubble-outline"
+          isCompact
+          onPress={() => navigation.navigate('Conversation')}
+        />
+        <UnreadBadge count={currentCount} className="absolute -top-1.5 right-0" />
+      </View>
       <Button
         label={t('representative.requestVisit')}
         variant="outline"
-        isCompact={isCompact}
+        isCompact
         className="grow"
         onPress={() => navigation.navigate('RequestVisit')}
       />

@@ -3,12 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { useAppNavigation } from '@/navigation/useAppNavigation';
-import { useListVisitRequestsQuery } from '@/store/api/generated/accountApi';
 
+import { useUnreadMessageCount } from '../chat/useUnreadMessageCount';
+import { CountBadge } from '../common/CountBadge';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
 
 import { useIsRepresentative } from './useIsRepresentative';
+import { useVisits } from './visits/useVisits';
 
 /** Leads a representative to the inbox. Null for any other user. */
 export function InboxCard(): ReactElement | null {
@@ -18,8 +20,8 @@ export function InboxCard(): ReactElement | null {
 function InboxSummary(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { currentData: visits = [] } = useListVisitRequestsQuery();
-  const openVisitCount = visits.filter(({ status }) => status === 'open').length;
+  const unreadCount = useUnreadMessageCount();
+  const { openCount } = useVisits();
 
   return (
     <Pressable
@@ -34,12 +36,18 @@ function InboxSummary(): ReactElement {
         <Text variant="heading" color="white">
           {t('representative.inbox.title')}
         </Text>
-        {openVisitCount > 0 && (
+        <Text variant="caption" color="on-inverse">
+          {unreadCount > 0
+            ? t('representative.unread', { count: unreadCount })
+            : t('representative.inbox.noUnread')}
+        </Text>
+        {openCount > 0 && (
           <Text variant="caption" color="on-inverse">
-            {t('representative.inbox.openVisits', { count: openVisitCount })}
+            {t('representative.inbox.openVisits', { count: openCount })}
           </Text>
         )}
       </View>
+      <CountBadge count={unreadCount} />
       <Icon name="chevron-forward" size={18} color="on-inverse" />
     </Pressable>
   );

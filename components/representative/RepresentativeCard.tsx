@@ -15,6 +15,8 @@ import { ContactSummary, SummaryRow } from './ContactSummary';
 import { InboxCard } from './InboxCard';
 import { useIsRepresentative } from './useIsRepresentative';
 import { useRegionContact } from './useRegionContact';
+import { UnreadBadge } from './UnreadBadge';
+import { useUnreadCounts } from './useUnreadCounts';
 
 /** The card at the top of More. A representative's own account gets the inbox instead. */
 export function RepresentativeCard(): ReactElement {
@@ -27,6 +29,7 @@ export function RepresentativeCard(): ReactElement {
 function ContactCard(): ReactElement {
   const navigation = useAppNavigation();
   const query = useRegionContact();
+  const { otherCount } = useUnreadCounts();
   return (
     <Card className="gap-3 p-3.5">
       <Pressable
@@ -35,14 +38,15 @@ function ContactCard(): ReactElement {
         className="flex-row items-center gap-2 active:opacity-60"
       >
         <ContactSummary query={query} />
+        <UnreadBadge count={otherCount} />
         <Icon name="chevron-forward" size={18} color="secondary" />
       </Pressable>
-      <ContactActions isCompact />
+      <ContactActions />
     </Card>
   );
 }
 
-function MissingLocationCard(): ReactElement {
+export function MissingLocationCard(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   return (

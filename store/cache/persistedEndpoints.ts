@@ -1,5 +1,6 @@
 /** Query endpoints whose responses are kept between launches. */
 export const PERSISTED_ENDPOINTS = new Set([
+  'getRepresentative',
   'getWeather',
   'listAlertPages',
   'listAnalysisTypes',
@@ -13,4 +14,5 @@ export const PERSISTED_ENDPOINTS = new Set([
   'listProducts',
   'listRecommendations',
   'listRegions',
+  'listVisitRequests',
 ]);

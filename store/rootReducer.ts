@@ -1,20 +1,21 @@
 import { combineReducers, type Reducer, type StateFromReducersMapObject } from '@reduxjs/toolkit';
 
 
+import { alertsApi } from './alerts/alertsApi';
 import { alertsSlice } from './alerts/alertsSlice';
-import { accountApi } from './api/generated/accountApi';
-import { publicApi } from './api/generated/publicApi';
 import { cacheStatusSlice } from './cache/cacheStatusSlice';
 import { entityTagsSlice } from './cache/entityTagsSlice';
 import { chatSlice } from './chat/chatSlice';
 import { threadsTransform } from './chat/threadsTransform';
 import { favouritesSlice } from './favourites/favouritesSlice';
 import { fieldsSlice } from './fields/fieldsSlice';
+import { identifierSlice } from './identifier/identifierSlice';
 import { locationSlice } from './location/locationSlice';
 import { networkSlice } from './network/networkSlice';
+import { newsApi } from './news/newsApi';
 import { notificationsSlice } from './notifications/notificationsSlice';
-import { outboxSlice } from './outbox/outboxSlice';
 import { offlineSlice } from './offline/offlineSlice';
+import { outboxSlice } from './outbox/outboxSlice';
 import { persistSlice } from './persistSlice';
 import { preferencesSlice } from './preferences/preferencesSlice';
 import { emailDraftSlice } from './session/emailDraftSlice';
@@ -24,8 +25,9 @@ import { visitDraftSlice } from './visits/visitDraftSlice';
 import type { KeyValueStorage } from '@/services/keyValueStorage';
 
 const reducers = {
-  accountApi: accountApi.reducer,
-  publicApi: publicApi.reducer,
+  // Injecting endpoints returns the same reducers, with types that include those endpoints.
+  accountApi: alertsApi.reducer,
+  publicApi: newsApi.reducer,
   alerts: alertsSlice.reducer,
   cacheStatus: cacheStatusSlice.reducer,
   chat: chatSlice.reducer,
@@ -33,6 +35,7 @@ const reducers = {
   entityTags: entityTagsSlice.reducer,
   favourites: favouritesSlice.reducer,
   fields: fieldsSlice.reducer,
+  identifier: identifierSlice.reducer,
   location: locationSlice.reducer,
   network: networkSlice.reducer,
   notifications: notificationsSlice.reducer,
@@ -55,6 +58,7 @@ export function createRootReducer(storage: KeyValueStorage): Reducer<RootState> 
     }),
     favourites: persistSlice(favouritesSlice, storage),
     fields: persistSlice(fieldsSlice, storage),
+    identifier: persistSlice(identifierSlice, storage, { blacklist: ['filter'] }),
     location: persistSlice(locationSlice, storage),
     notifications: persistSlice(notificationsSlice, storage, { blacklist: ['permission'] }),
     outbox: persistSlice(outboxSlice, storage, { blacklist: ['activeUpload'] }),

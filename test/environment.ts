@@ -15,6 +15,7 @@ import { addAccountRoutes } from './server/accountRoutes';
 import { addCatalogueRoutes } from './server/catalogueRoutes';
 import { addChatRoutes } from './server/chatRoutes';
 import { addNewsRoutes } from './server/newsRoutes';
+import { addVisitRoutes } from './server/visitRoutes';
 
 import type { Services } from '@/services';
 
@@ -46,6 +47,7 @@ export function createEnvironment() {
     chat,
     catalogue: addCatalogueRoutes(server),
     news: addNewsRoutes(server, accounts, services.notifications),
+    visits: addVisitRoutes(server, chat),
     weather: addWeatherRoutes(server),
   };
 }

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { WelcomeScreen } from '@/components/auth/WelcomeScreen';
 import { LocationSetupScreen } from '@/components/location/LocationSetupScreen';
 import { useAppSelector } from '@/store/hooks';
-import { selectLocation } from '@/store/location/locationSlice';
+import { selectNeedsLocationSetup } from '@/store/location/locationSlice';
 import { selectIsGuest, selectUser } from '@/store/session/sessionSlice';
 
 import { TabNavigator } from './TabNavigator';
@@ -12,9 +12,9 @@ import { TabNavigator } from './TabNavigator';
 export function MainScreen(): ReactElement {
   const user = useAppSelector(selectUser);
   const isGuest = useAppSelector(selectIsGuest);
-  const location = useAppSelector(selectLocation);
+  const needsLocationSetup = useAppSelector(selectNeedsLocationSetup);
 
   if (!user && !isGuest) return <WelcomeScreen />;
-  if (!location) return <LocationSetupScreen />;
+  if (needsLocationSetup) return <LocationSetupScreen />;
   return <TabNavigator />;
 }

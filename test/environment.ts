@@ -1,6 +1,7 @@
 import { FakeAttachmentStore } from './fakes/FakeAttachmentStore';
 import { FakeChatSocket } from './fakes/FakeChatSocket';
 import { FakeFileCache } from './fakes/FakeFileCache';
+import { FakeGeolocation } from './fakes/FakeGeolocation';
 import { FakeMediaPicker } from './fakes/FakeMediaPicker';
 import { FakeNetwork } from './fakes/FakeNetwork';
 import { FakeNotifications } from './fakes/FakeNotifications';
@@ -14,6 +15,7 @@ import { addWeatherRoutes } from './server/weatherRoutes';
 import { addAccountRoutes } from './server/accountRoutes';
 import { addCatalogueRoutes } from './server/catalogueRoutes';
 import { addChatRoutes } from './server/chatRoutes';
+import { addLocationRoutes } from './server/locationRoutes';
 import { addNewsRoutes } from './server/newsRoutes';
 import { addVisitRoutes } from './server/visitRoutes';
 
@@ -26,10 +28,13 @@ export function createEnvironment() {
   const accounts = addAccountRoutes(server);
   const chat = new FakeChatServer(accounts);
   addChatRoutes(server, chat);
+  const catalogue = addCatalogueRoutes(server);
+  addLocationRoutes(server, catalogue);
   const services = {
     api: { origin: 'https://api.test', fetch: server.fetch },
     attachments: new FakeAttachmentStore(),
     fileCache: new FakeFileCache(network),
+    geolocation: new FakeGeolocation(),
     mediaPicker: new FakeMediaPicker(),
     network,
     notifications: new FakeNotifications(network),
@@ -45,7 +50,7 @@ export function createEnvironment() {
     server,
     accounts,
     chat,
-    catalogue: addCatalogueRoutes(server),
+    catalogue,
     news: addNewsRoutes(server, accounts, services.notifications),
     visits: addVisitRoutes(server, chat),
     weather: addWeatherRoutes(server),

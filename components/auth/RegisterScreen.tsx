@@ -1,12 +1,91 @@
 import type { ReactElement } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 
-import { Screen } from '../common/Screen';
-import { ScreenHeader } from '../common/ScreenHeader';
+import { LANGUAGE_NAMES, LANGUAGES } from '@/domain/language';
+import { useLanguage } from '@/i18n/useLanguage';
+import type { RegisterRequest } from '@/store/api/generated/publicApi';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { languageChosen } from '@/store/preferences/preferencesSlice';
+import { emailDrafted, selectEmailDraft } from '@/store/session/emailDraftSlice';
+import { selectUser } from '@/store/session/sessionSlice';
+import { register } from '@/store/session/sessionThunks';
+
+import { Card } from '../common/Card';
+import { Text } from '../common/Text';
+import { ConsentRow } from '../profile/ConsentRow';
+
+import { AuthFooter } from './AuthFooter';
+import { AuthLayout } from './AuthLayout';
+import { ChoiceField, ProfessionField } from './ChoiceField';
+import { DiscardGuard } from './DiscardGuard';
+import { buildNextKeyProps, EmailField, NameField, NewPasswordField } from './fields';
+import { SubmitButton } from './SubmitButton';
+import { useCloseAuthScreens } from './useCloseAuthScreens';
+import { useSubmit } from './useSubmit';
+
+const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
 
 export function RegisterScreen(): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const language = useLanguage();
+  const user = useAppSelector(selectUser);
+  const email = useAppSelector(selectEmailDraft);
+
+  const form = useForm<Required<Omit<RegisterRequest, 'language'>>>({
+    defaultValues: { name: '', email, password: '', profession: 'grower', marketingConsent: false },
+  });
+  const { control } = form;
+  const submission = useSubmit(form, (values) => dispatch(register({ ...values, language })), {
+    email_taken: { field: 'email', message: t('auth.errors.emailTaken') },
+    // The email is the only field that the server checks more strictly than the form does.
+    invalid_request: { field: 'email', message: t('auth.errors.emailInvalid') },
+  });
+  useCloseAuthScreens(submission.isSuccessful);
+
   return (
-    <Screen>
-      <ScreenHeader title="Register" />
-    </Screen>
+    <AuthLayout isLong title={t('auth.register.title')} message={t('auth.register.message')}>
+      <NameField
+        control={control}
+        name="name"
+        {...buildNextKeyProps(() => form.setFocus('email'))}
+      />
+      <EmailField
+        control={control}
+        name="email"
+        {...buildNextKeyProps(() => form.setFocus('password'))}
+      />
+      <NewPasswordField control={control} name="password" label={t('auth.fields.password')} />
+      <Controller
+        control={control}
+        name="profession"
+        render={({ field }) => <ProfessionField value={field.value} onChange={field.onChange} />}
+      />
+      <ChoiceField
+        label={t('auth.fields.language')}
+        options={LANGUAGE_OPTIONS}
+        value={language}
+        onChange={(value) => dispatch(languageChosen(value))}
+      />
+      <Card className="px-4">
+        <Controller
+          control={control}
+          name="marketingConsent"
+          render={({ field }) => <ConsentRow value={field.value} onChange={field.onChange} />}
+        />
+      </Card>
+      <SubmitButton label={t('auth.createAccount')} submission={submission} />
+      <Text variant="caption" color="secondary" className="text-center">
+        {t('auth.register.privacy')}
+      </Text>
+      <AuthFooter
+        question={t('auth.register.hasAccount')}
+        label={t('auth.signIn')}
+        target="SignIn"
+        onBeforeNavigate={() => dispatch(emailDrafted(form.getValues('email')))}
+      />
+      <DiscardGuard isEnabled={form.formState.isDirty && user === null} />
+    </AuthLayout>
   );
 }

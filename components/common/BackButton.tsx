@@ -5,10 +5,17 @@ import { useGoBack } from '@/navigation/useGoBack';
 
 import { IconButton, type IconButtonProps } from './IconButton';
 
-export function BackButton({ surface }: Pick<IconButtonProps, 'surface'>): ReactElement {
+type BackButtonProps = Partial<Pick<IconButtonProps, 'surface' | 'onPress'>>;
+
+export function BackButton({ surface, onPress }: BackButtonProps): ReactElement {
   const { t } = useTranslation();
   const goBack = useGoBack();
   return (
-    <IconButton icon="chevron-back" label={t('common.back')} surface={surface} onPress={goBack} />
+    <IconButton
+      icon="chevron-back"
+      label={t('common.back')}
+      surface={surface}
+      onPress={onPress ?? goBack}
+    />
   );
 }

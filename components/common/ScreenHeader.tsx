@@ -10,10 +10,14 @@ interface HeaderProps {
 }
 
 /** The header of a pushed screen: a round back button and a centred title. */
-export function ScreenHeader({ title, action }: HeaderProps): ReactElement {
+export function ScreenHeader({
+  title,
+  action,
+  onBack,
+}: HeaderProps & { onBack?: () => void }): ReactElement {
   return (
     <View className="flex-row items-center gap-3 px-gutter py-2">
-      <BackButton />
+      <BackButton onPress={onBack} />
       <Text role="heading" variant="heading" numberOfLines={2} className="flex-1 text-center">
         {title}
       </Text>

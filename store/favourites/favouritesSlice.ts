@@ -1,6 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { signedOut } from '../actions';
+import { pendingChangesSaved } from '../profile/actions';
 
 export type FavouriteKind = 'crop' | 'product';
 
@@ -8,6 +9,13 @@ export type FavouriteKind = 'crop' | 'product';
 type PendingChanges = Record<FavouriteKind, Record<string, boolean>>;
 
 const initialState: PendingChanges = { crop: {}, product: {} };
+
+/** Keeps a change that was made while `sentIds` were on their way to the server. */
+function removeSentChanges(changes: Record<string, boolean>, sentIds: string[] | undefined): void {
+  for (const [id, isFavourite] of Object.entries(changes)) {
+    if (sentIds?.includes(id) === isFavourite) delete changes[id];
+  }
+}
 
 export const favouritesSlice = createSlice({
   name: 'favourites',
@@ -20,7 +28,13 @@ export const favouritesSlice = createSlice({
       state[payload.kind][payload.id] = payload.isFavourite;
     },
   },
-  extraReducers: (builder) => builder.addCase(signedOut, () => initialState),
+  extraReducers: (builder) =>
+    builder
+      .addCase(pendingChangesSaved, (state, { payload: { request } }) => {
+        removeSentChanges(state.crop, request.favouriteCropIds);
+        removeSentChanges(state.product, request.favouriteProductIds);
+      })
+      .addCase(signedOut, () => initialState),
 });
 
 export const { favouriteChanged } = favouritesSlice.actions;

@@ -2,6 +2,9 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { sessionExpired, signedOut } from '../actions';
 import type { UserResponse } from '../api/generated/accountApi';
+import { pendingChangesSaved } from '../profile/actions';
+
+export type ProfileDetails = Pick<UserResponse, 'name' | 'profession' | 'marketingConsent'>;
 
 interface SessionState {
   user: UserResponse | null;
@@ -28,11 +31,21 @@ export const sessionSlice = createSlice({
       // The iOS keychain outlives an uninstall, so a token can exist without its user.
       if (state.user) state.token = payload;
     },
+    tokenRenewed(state, { payload }: PayloadAction<string>) {
+      state.token = payload;
+    },
     profileReceived(state, { payload }: PayloadAction<UserResponse>) {
       if (state.user?.id === payload.id) state.user = payload;
     },
+    detailsSaved(state, { payload }: PayloadAction<UserResponse>) {
+      const { id, name, profession, marketingConsent } = payload;
+      if (state.user?.id === id) Object.assign(state.user, { name, profession, marketingConsent });
+    },
     guestModeChosen(state) {
       state.isGuest = true;
+    },
+    guestModeLeft(state) {
+      state.isGuest = false;
     },
   },
   extraReducers: (builder) =>
@@ -40,16 +53,28 @@ export const sessionSlice = createSlice({
       .addCase(sessionExpired, (state) => {
         state.isExpired = state.user !== null;
       })
+      .addCase(pendingChangesSaved, (state, { payload }) => {
+        state.user = payload.user;
+      })
       .addCase(signedOut, () => initialState),
   selectors: {
     selectUser: (state) => state.user,
+    /** The user, as long as the server accepts their token. */
+    selectActiveUser: (state) => (state.isExpired ? null : state.user),
     selectToken: (state) => state.token,
     selectIsSessionExpired: (state) => state.isExpired,
     selectIsGuest: (state) => state.isGuest,
   },
 });
 
-export const { sessionStarted, tokenRestored, profileReceived, guestModeChosen } =
-  sessionSlice.actions;
-export const { selectUser, selectToken, selectIsSessionExpired, selectIsGuest } =
+export const {
+  sessionStarted,
+  tokenRestored,
+  tokenRenewed,
+  profileReceived,
+  detailsSaved,
+  guestModeChosen,
+  guestModeLeft,
+} = sessionSlice.actions;
+export const { selectUser, selectActiveUser, selectToken, selectIsSessionExpired, selectIsGuest } =
   sessionSlice.selectors;

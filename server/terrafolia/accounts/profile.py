@@ -41,7 +41,7 @@ def replace_location(
             raise ApiError(HTTPStatus.NOT_FOUND, "region_not_found", "regionId does not exist")
         if lat is None:
             lat, lon = region.interior_point.y, region.interior_point.x
-    elif lat is not None and lon is not None:
+    elif lat is not None and lon is not None and "region_id" not in changes.model_fields_set:
         region_id = region_index.match_position(lat, lon).region_id
     user.lat, user.lon, user.region_id = lat, lon, region_id
     user.place_name = None

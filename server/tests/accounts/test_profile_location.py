@@ -35,6 +35,12 @@ async def test_given_region_and_position_are_kept(patch_profile):
     assert (await patch_profile(**location)).json().items() >= location.items()
 
 
+async def test_null_region_is_not_resolved(patch_profile):
+    profile = (await patch_profile(lat=38.02, lon=-7.86, regionId=None)).json()
+
+    assert (profile["regionId"], profile["lat"]) == (None, 38.02)
+
+
 async def test_null_position_clears_the_location(patch_profile):
     await patch_profile(regionId="es-an")
 

@@ -1,0 +1,89 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { createTextSearch, sortByText } from '@/domain/textSearch';
+import type { Query } from '@/store/api/queries';
+import type { FavouriteKind } from '@/store/favourites/favouritesSlice';
+
+import { Button } from '../common/Button';
+import { EmptyState } from '../common/EmptyState';
+import { QueryView } from '../common/QueryView';
+import type { SearchQuery } from '../common/SearchField';
+import { Text } from '../common/Text';
+import { usePullToRefresh } from '../common/usePullToRefresh';
+
+import { useFavourites } from './useFavourites';
+
+/** With each item's own 5 points of padding, this makes the screen's gutter. */
+const LIST_PADDING = 15;
+
+interface PickerListProps<Item> {
+  kind: FavouriteKind;
+  query: Query<Item[]>;
+  search: SearchQuery;
+  columnCount: number;
+  /** The text to sort and search by. It must keep its identity between renders. */
+  getText: (item: Item) => string;
+  renderItem: (item: Item, isSelected: boolean, onPress: () => void) => ReactElement;
+}
+
+export function PickerList<Item extends { id: string }>({
+  kind,
+  query,
+  search,
+  columnCount,
+  getText,
+  renderItem,
+}: PickerListProps<Item>): ReactElement {
+  const { t } = useTranslation();
+  const { favouriteIds, toggleFavourite } = useFavourites(kind);
+  const pullToRefresh = usePullToRefresh(query.refetch);
+  const findItems = useMemo(
+    () => createTextSearch(sortByText(query.currentData ?? [], getText), getText),
+    [query.currentData, getText],
+  );
+
+  const emptyState = query.currentData?.length ? (
+    <EmptyState art="identifier" title={t('profile.favourites.noMatch', { query: search.query })}>
+      <Button
+        label={t('common.clearSearch')}
+        variant="outline"
+        onPress={() => search.setText('')}
+      />
+    </EmptyState>
+  ) : (
+    <EmptyState
+      art="crops"
+      title={t('profile.favourites.emptyTitle')}
+      message={t('profile.favourites.emptyMessage')}
+    />
+  );
+
+  return (
+    <QueryView query={query} skeleton={{ columnCount, rowHeight: columnCount > 1 ? 104 : 72 }}>
+      {() => (
+        <FlashList
+          {...pullToRefresh}
+          data={findItems(search.query)}
+          extraData={favouriteIds}
+          numColumns={columnCount}
+          keyExtractor={({ id }) => id}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+          maintainVisibleContentPosition={{ disabled: true }}
+          contentContainerStyle={{ paddingHorizontal: LIST_PADDING, paddingBottom: LIST_PADDING }}
+          ListHeaderComponent={
+            <Text variant="caption" color="secondary" className="px-2 pb-1.5 pt-1">
+              {t('profile.favourites.hint')}
+            </Text>
+          }
+          ListEmptyComponent={emptyState}
+          renderItem={({ item }) =>
+            renderItem(item, favouriteIds.includes(item.id), () => toggleFavourite(item.id))
+          }
+        />
+      )}
+    </QueryView>
+  );
+}

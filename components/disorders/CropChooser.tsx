@@ -1,0 +1,68 @@
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { createTextSearch, sortByText } from '@/domain/textSearch';
+import { useLocalize } from '@/i18n/useLanguage';
+import type { CropResponse } from '@/store/api/generated/publicApi';
+import { selectFavouriteCropIds } from '@/store/favourites/selectors';
+import { useAppSelector } from '@/store/hooks';
+
+import { SearchField, useSearchQuery } from '../common/SearchField';
+import { Text } from '../common/Text';
+import { CropTile } from '../crops/CropTile';
+
+import { FieldLabel } from './FieldLabel';
+
+interface CropChooserProps {
+  crops: CropResponse[];
+  selectedCropId?: string;
+  onChoose: (cropId: string) => void;
+}
+
+/** A searchable crop grid with the favourites first. It does not scroll. */
+export function CropChooser({ crops, selectedCropId, onChoose }: CropChooserProps): ReactElement {
+  const { t } = useTranslation();
+  const localize = useLocalize();
+  const search = useSearchQuery();
+  const favouriteIds = useAppSelector(selectFavouriteCropIds);
+  const searchCrops = useMemo(() => {
+    const getName = (crop: CropResponse): string => localize(crop.name);
+    return createTextSearch(sortByText(crops, getName), getName);
+  }, [crops, localize]);
+
+  const results = searchCrops(search.query);
+  const favourites = results.filter(({ id }) => favouriteIds.includes(id));
+  const others = results.filter(({ id }) => !favouriteIds.includes(id));
+
+  const renderGroup = (group: CropResponse[], title?: string): ReactElement | null =>
+    group.length === 0 ? null : (
+      <View className="gap-1">
+        {title ? <FieldLabel text={title} /> : null}
+        <View className="-mx-1 flex-row flex-wrap">
+          {group.map((crop) => (
+            <View key={crop.id} className="w-1/3 p-1">
+              <CropTile
+                crop={crop}
+                isSelected={crop.id === selectedCropId || undefined}
+                onPress={() => onChoose(crop.id)}
+              />
+            </View>
+          ))}
+        </View>
+      </View>
+    );
+
+  return (
+    <View className="gap-3">
+      <SearchField label={t('disorders.crops.search')} search={search} />
+      {renderGroup(favourites, t('disorders.crops.favourites'))}
+      {renderGroup(others, favourites.length > 0 ? t('disorders.crops.others') : undefined)}
+      {results.length === 0 && (
+        <Text role="status" color="secondary" className="py-8 text-center">
+          {t('disorders.crops.noResults')}
+        </Text>
+      )}
+    </View>
+  );
+}

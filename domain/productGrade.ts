@@ -1,4 +1,4 @@
-import type { ProductNutrientResponse } from '@/store/api/generated/publicApi';
+import type { ProductNutrientResponse, ProductResponse } from '@/store/api/generated/publicApi';
 
 import type { Language } from './language';
 import { formatNumber } from './numberFormat';
@@ -8,6 +8,11 @@ type Composition = readonly ProductNutrientResponse[];
 
 /** Counter-ions: often the largest share of a salt, and seldom the reason for applying it. */
 const SECONDARY_RANK_ELEMENTS = ['S', 'Cl', 'Na'];
+
+/** Without a physical form, the pack's unit decides. */
+export function isLiquidProduct({ physicalForm, packUnit }: ProductResponse): boolean {
+  return physicalForm ? physicalForm === 'liquid' : packUnit === 'L';
+}
 
 export function getNutrientPercent(composition: Composition, code: string): number {
   return composition.find(({ nutrient }) => nutrient === code)?.percent ?? 0;
@@ -35,9 +40,9 @@ export function formatGrade(composition: Composition, language: Language): strin
   return isPrimary ? `${symbol} ${formatNumber(main.percent, language)}` : symbol;
 }
 
-export function formatPercent(percent: number, language: Language): string {
+export function formatPercent(percent: number, language: Language, maxFractionDigits = 3): string {
   const hasSpace = language === 'fr' || language === 'es';
-  return `${formatNumber(percent, language, 3)}${hasSpace ? '\u202f' : ''}%`;
+  return `${formatNumber(percent, language, maxFractionDigits)}${hasSpace ? '\u202f' : ''}%`;
 }
 
 /** One line, such as `16% MgO · 32% SO₃`. */

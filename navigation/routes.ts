@@ -22,7 +22,12 @@ export type StackParamList = {
   ChangePassword: undefined;
   DeleteAccount: undefined;
 
-  CropDetail: { cropId: string; tab?: 'recommendation' | 'nutrients' | 'disorders' };
+  CropDetail: {
+    cropId: string;
+    tab?: 'recommendation' | 'nutrients' | 'disorders';
+    /** Shown in place of the remembered mode, which stays as it is. */
+    irrigationMode?: 'any' | 'rainfed' | 'irrigated';
+  };
   ProductDetail: { productId: string };
 
   DisorderDetail: { cropId: string; disorderId: string };

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { RefreshControl, View } from 'react-native';
+import { RefreshControl, View, type ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { useBottomPadding } from './useBottomPadding';
@@ -8,7 +8,7 @@ import { usePullToRefresh } from './usePullToRefresh';
 /** Room under a focused field for its error message. */
 const KEYBOARD_OFFSET = 72;
 
-interface ScrollBodyProps {
+interface ScrollBodyProps extends Pick<ScrollViewProps, 'onScroll'> {
   children: ReactNode;
   /** Classes of the content container. */
   className?: string;
@@ -20,6 +20,7 @@ export function ScrollBody({
   children,
   className = 'gap-4 px-gutter pt-2',
   onRefresh,
+  onScroll,
 }: ScrollBodyProps): ReactElement {
   const paddingBottom = useBottomPadding();
   const pullToRefresh = usePullToRefresh(() => onRefresh?.());
@@ -27,6 +28,7 @@ export function ScrollBody({
     <KeyboardAwareScrollView
       bottomOffset={KEYBOARD_OFFSET}
       keyboardShouldPersistTaps="handled"
+      onScroll={onScroll}
       style={{ flex: 1 }}
       contentContainerStyle={{ flexGrow: 1, paddingBottom }}
       refreshControl={onRefresh && <RefreshControl {...pullToRefresh} />}

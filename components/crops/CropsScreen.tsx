@@ -1,12 +1,81 @@
-import type { ReactElement } from 'react';
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
+import { createTextSearch, sortByText } from '@/domain/textSearch';
+import { useLocalize } from '@/i18n/useLanguage';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { useListCropsQuery, type CropResponse } from '@/store/api/generated/publicApi';
+import { sizes } from '@/theme';
+
+import { CatalogueEmptyState } from '../common/CatalogueEmptyState';
+import { QueryView } from '../common/QueryView';
 import { Screen } from '../common/Screen';
-import { ScreenHeader } from '../common/ScreenHeader';
+import { TabHeader } from '../common/ScreenHeader';
+import { SearchField, useSearchQuery } from '../common/SearchField';
+import { useBottomPadding } from '../common/useBottomPadding';
+import { usePullToRefresh } from '../common/usePullToRefresh';
+
+import { CropTile } from './CropTile';
+
+const COLUMN_COUNT = 3;
+const TILE_MARGIN = 5;
 
 export function CropsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const localize = useLocalize();
+  const navigation = useAppNavigation();
+  const query = useListCropsQuery();
+  const search = useSearchQuery();
+  const pullToRefresh = usePullToRefresh(query.refetch);
+  const paddingBottom = useBottomPadding();
+
+  const searchCrops = useMemo(() => {
+    const getName = (crop: CropResponse): string => localize(crop.name);
+    return createTextSearch(sortByText(query.currentData ?? [], getName), getName);
+  }, [query.currentData, localize]);
+  const matches = useMemo(() => searchCrops(search.query), [searchCrops, search.query]);
+
   return (
     <Screen>
-      <ScreenHeader title="Crops" />
+      <TabHeader title={t('crops.title')} />
+      <View className="px-gutter pb-2">
+        <SearchField label={t('crops.search')} search={search} />
+      </View>
+      <QueryView
+        query={query}
+        skeleton={{ columnCount: COLUMN_COUNT, rowCount: 4, rowHeight: 104 }}
+      >
+        {(crops) => (
+          <FlashList
+            {...pullToRefresh}
+            data={matches}
+            numColumns={COLUMN_COUNT}
+            keyExtractor={({ id }) => id}
+            keyboardShouldPersistTaps="handled"
+            keyboardDismissMode="on-drag"
+            maintainVisibleContentPosition={{ disabled: true }}
+            contentContainerStyle={{ paddingHorizontal: sizes.gutter - TILE_MARGIN, paddingBottom }}
+            renderItem={({ item }) => (
+              <View className="grow" style={{ padding: TILE_MARGIN }}>
+                <CropTile
+                  crop={item}
+                  onPress={() => navigation.navigate('CropDetail', { cropId: item.id })}
+                />
+              </View>
+            )}
+            ListEmptyComponent={
+              <CatalogueEmptyState
+                kind="crops"
+                isCatalogueEmpty={crops.length === 0}
+                onRefresh={query.refetch}
+                onShowAll={() => search.setText('')}
+              />
+            }
+          />
+        )}
+      </QueryView>
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { formatGrade } from '@/domain/productGrade';
+import { formatGrade, isLiquidProduct } from '@/domain/productGrade';
 import { useLanguage } from '@/i18n/useLanguage';
 import type { ProductResponse } from '@/store/api/generated/publicApi';
 import { colors } from '@/theme';
@@ -18,7 +18,6 @@ interface ProductPackProps {
 /** The product's photograph, or else a bag or can with its grade. */
 export function ProductPack({ product, size }: ProductPackProps): ReactElement {
   const language = useLanguage();
-  const { physicalForm, packUnit } = product;
   return (
     <RemoteImage
       url={product.imageUrl}
@@ -26,7 +25,7 @@ export function ProductPack({ product, size }: ProductPackProps): ReactElement {
       style={{ width: size, height: size }}
       placeholder={
         <PackDrawing
-          isLiquid={physicalForm ? physicalForm === 'liquid' : packUnit === 'L'}
+          isLiquid={isLiquidProduct(product)}
           color={colors[getProductHue(product)]}
           grade={formatGrade(product.composition, language)}
           size={size}

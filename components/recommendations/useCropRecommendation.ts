@@ -1,18 +1,22 @@
-import type { RecommendationResponse } from '@/store/api/generated/publicApi';
+import type { IrrigationMode, RecommendationResponse } from '@/store/api/generated/publicApi';
 import { selectField } from '@/store/fields/fieldsSlice';
 import { useAppSelector } from '@/store/hooks';
 
 import { useRegionRecommendations } from './useRegionRecommendations';
 
-interface CropRecommendation {
+export interface CropRecommendation {
   /** The one for the grower's irrigation mode; rainfed until they choose. */
   recommendation: RecommendationResponse | undefined;
   hasIrrigationChoice: boolean;
 }
 
-export function useCropRecommendation(cropId: string): CropRecommendation {
+export function useCropRecommendation(
+  cropId: string,
+  requestedMode?: IrrigationMode,
+): CropRecommendation {
   const { currentData: recommendations = [] } = useRegionRecommendations();
-  const { irrigationMode = 'rainfed' } = useAppSelector((state) => selectField(state, cropId));
+  const field = useAppSelector((state) => selectField(state, cropId));
+  const irrigationMode = requestedMode ?? field.irrigationMode ?? 'rainfed';
   const candidates = recommendations.filter((it) => it.cropId === cropId && it.rows.length > 0);
   return {
     recommendation: candidates.find((it) => it.irrigationMode === irrigationMode) ?? candidates[0],

@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { listProductDocuments } from '@/domain/productDocuments';
+import type { DocumentResponse, ProductResponse } from '@/store/api/generated/publicApi';
+import type { Query } from '@/store/api/queries';
+
+import { Notice } from '../common/Notice';
+import { Section } from '../common/Section';
+import { Skeleton } from '../common/Skeleton';
+import { DocumentRow } from '../documents/DocumentRow';
+
+interface DocumentsSectionProps {
+  product: ProductResponse;
+  query: Query<DocumentResponse[]>;
+}
+
+export function DocumentsSection({ product, query }: DocumentsSectionProps): ReactElement {
+  const { t } = useTranslation();
+  const documents = listProductDocuments(product, query.currentData ?? []);
+
+  function renderContent(): ReactElement | ReactElement[] {
+    if (documents.length > 0) {
+      return documents.map((document) => (
+        <DocumentRow key={document.id} document={document} ownerName={product.name} />
+      ));
+    }
+    if (product.documentIds.length === 0)
+      return <Notice tone="info" message={t('products.noDocuments')} />;
+    if (query.isFetching) return <Skeleton rowCount={2} rowHeight={52} />;
+    return (
+      <Notice
+        tone="warning"
+        message={t('products.documentsFailed')}
+        action={{ label: t('common.retry'), onPress: () => query.refetch() }}
+      />
+    );
+  }
+
+  return <Section title={t('products.documents')}>{renderContent()}</Section>;
+}

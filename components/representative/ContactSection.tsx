@@ -1,12 +1,6 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-
-import type { RegionContactResponse } from '@/store/api/generated/publicApi';
-import type { Query } from '@/store/api/queries';
-import { useAppSelector } from '@/store/hooks';
-import { selectLocation } from '@/store/location/locationSlice';
-import { selectUser } from '@/store/session/sessionSlice';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
@@ -17,6 +11,12 @@ import { ContactSummary } from './ContactSummary';
 import { GeneralContactForm } from './GeneralContactForm';
 import { ProfileCard } from './ProfileCard';
 import { MissingLocationCard } from './RepresentativeCard';
+
+import type { RegionContactResponse } from '@/store/api/generated/publicApi';
+import type { Query } from '@/store/api/queries';
+import { useAppSelector } from '@/store/hooks';
+import { selectLocation } from '@/store/location/locationSlice';
+import { selectUser } from '@/store/session/sessionSlice';
 
 /** The top of My Representative. Messages can be written even when `query` has failed. */
 export function ContactSection({ query }: { query: Query<RegionContactResponse> }): ReactElement {

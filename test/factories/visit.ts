@@ -1,6 +1,6 @@
-import type { VisitResponse } from '@/store/api/generated/accountApi';
-
 import { buildConversation } from './chat';
+
+import type { VisitResponse } from '@/store/api/generated/accountApi';
 
 const { grower, representative, regionId, regionName } = buildConversation();
 

@@ -3,9 +3,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
-import type { ConversationResponse } from '@/store/api/generated/accountApi';
-import { colors, sizes } from '@/theme';
-
 import type { ConversationsQuery } from '../../chat/useConversations';
 import { Divider } from '../../common/Divider';
 import { useBottomPadding } from '../../common/useBottomPadding';
@@ -15,6 +12,9 @@ import { ConversationRow } from '../ConversationRow';
 import { EmptyInbox } from './EmptyInbox';
 import { GrowerAvatar } from './GrowerAvatar';
 import { useGrowerDescription } from './useGrowerDescription';
+
+import type { ConversationResponse } from '@/store/api/generated/accountApi';
+import { colors, sizes } from '@/theme';
 
 interface ConversationListProps {
   conversations: ConversationResponse[];

@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView } from 'react-native';
 
-import { getCalendarDateFromToday, toLocalDate } from '@/domain/visitDates';
-import { useFormat } from '@/i18n/useFormat';
-
 import { Text } from '../../common/Text';
 
 import type { DatePickerProps } from './DateValue';
 import { useVisitDateFormat } from './useVisitDateFormat';
+
+import { getCalendarDateFromToday, toLocalDate } from '@/domain/visitDates';
+import { useFormat } from '@/i18n/useFormat';
 
 const DAY_COUNT = 14;
 

@@ -2,20 +2,20 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { getVisitDateRange, toLocalDate, validateVisitDate } from '@/domain/visitDates';
-import { getVisitDate } from '@/domain/visits';
-import { useFormat } from '@/i18n/useFormat';
-import type { VisitResponse } from '@/store/api/generated/accountApi';
-
 import { Avatar } from '../../common/Avatar';
 import { Button } from '../../common/Button';
 import { Notice } from '../../common/Notice';
 import { Sheet } from '../../common/Sheet';
 import { SummaryRow } from '../ContactSummary';
 
+import { VisitDateField } from './VisitDateField';
 import { useVisitErrors } from './useVisitErrors';
 import { useVisitUpdate } from './useVisitUpdate';
-import { VisitDateField } from './VisitDateField';
+
+import { getVisitDateRange, toLocalDate, validateVisitDate } from '@/domain/visitDates';
+import { getVisitDate } from '@/domain/visits';
+import { useFormat } from '@/i18n/useFormat';
+import type { VisitResponse } from '@/store/api/generated/accountApi';
 
 interface ScheduleVisitSheetProps {
   visit: VisitResponse;

@@ -1,6 +1,8 @@
 import { randomUUID } from 'expo-crypto';
 import { useRef, useState } from 'react';
 
+import { useVisitErrors } from './useVisitErrors';
+
 import { getCalendarDateFromToday, getUtcOffsetMinutes } from '@/domain/visitDates';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectLocation } from '@/store/location/locationSlice';
@@ -11,8 +13,6 @@ import {
   type VisitDraft,
 } from '@/store/visits/visitDraftSlice';
 import { useCreateVisitRequestMutation } from '@/store/visits/visitsApi';
-
-import { useVisitErrors } from './useVisitErrors';
 
 interface VisitRequestForm {
   draft: VisitDraft;

@@ -18,6 +18,8 @@ import { useChatErrorMessage } from './useChatErrorMessage';
 import { useDraft } from './useDraft';
 
 const COUNTER_THRESHOLD = MAX_TEXT_LENGTH - 200;
+/** Longer text gets the full width, above the buttons. */
+const MAX_INLINE_TEXT_LENGTH = 20;
 
 interface ComposerProps {
   senderId: string;
@@ -36,6 +38,7 @@ export function Composer({ senderId, destination }: ComposerProps): ReactElement
   });
   const isBusy = capture.isProcessing || draft.isAttaching;
   const characterCount = countCharacters(draft.text);
+  const isExpanded = draft.text.length > MAX_INLINE_TEXT_LENGTH;
 
   function send(): void {
     capture.clearFailure();
@@ -44,7 +47,7 @@ export function Composer({ senderId, destination }: ComposerProps): ReactElement
 
   return (
     <>
-      {capture.failure && <MediaFailureNotice failure={capture.failure} />}
+      <MediaFailureNotice failure={capture.failure} />
       {draft.errorCode && <Notice tone="error" message={getErrorMessage(draft.errorCode)} />}
       {draft.attachments.length > 0 && (
         <AttachmentPreviews attachments={draft.attachments} onRemove={draft.removeAttachment} />
@@ -58,8 +61,17 @@ export function Composer({ senderId, destination }: ComposerProps): ReactElement
           {formatNumber(characterCount)} / {formatNumber(MAX_TEXT_LENGTH)}
         </Text>
       )}
-      <View className="flex-row items-end gap-2">
-        <View className="pb-0.5">
+      <View>
+        <TextInput
+          multiline
+          aria-label={t('chat.composer.message')}
+          placeholder={t('chat.composer.message')}
+          placeholderTextColor={colors.secondary}
+          value={draft.text}
+          onChangeText={draft.setText}
+          className={`max-h-36 min-h-12 rounded-3xl bg-input py-[13px] pl-4 font-medium text-[16px] leading-[22px] text-ink web:outline-none web:[field-sizing:content] ${isExpanded ? 'mb-[52px] pr-4' : 'mx-[52px] pr-11'}`}
+        />
+        <View className="absolute bottom-0.5 left-0">
           <IconButton
             icon="camera-outline"
             label={t('chat.composer.camera')}
@@ -67,30 +79,20 @@ export function Composer({ senderId, destination }: ComposerProps): ReactElement
             onPress={capture.openCamera}
           />
         </View>
-        <View className="flex-1 flex-row items-end rounded-3xl bg-input pl-4">
-          <TextInput
-            multiline
-            aria-label={t('chat.composer.message')}
-            placeholder={t('chat.composer.message')}
-            placeholderTextColor={colors.secondary}
-            value={draft.text}
-            onChangeText={draft.setText}
-            className="max-h-36 min-h-12 min-w-0 flex-1 py-[13px] font-medium text-[16px] leading-[22px] text-ink web:outline-none web:[field-sizing:content]"
-          />
-          <View className="h-12 w-12 items-center justify-center">
-            {isBusy ? (
-              <ActivityIndicator aria-label={t('common.loading')} color={colors.primary} />
-            ) : (
-              <IconButton
-                icon="image-outline"
-                label={t('chat.composer.gallery')}
-                surface="none"
-                onPress={capture.openGallery}
-              />
-            )}
-          </View>
+        <View
+          className={`absolute bottom-0.5 h-11 w-11 justify-center ${isExpanded ? 'left-[52px]' : 'right-14'}`}
+        >
+          {isBusy ? (
+            <ActivityIndicator aria-label={t('common.loading')} color={colors.primary} />
+          ) : (
+            <IconButton
+              icon="image-outline"
+              label={t('chat.composer.gallery')}
+              onPress={capture.openGallery}
+            />
+          )}
         </View>
-        <View className="pb-0.5">
+        <View className="absolute bottom-0.5 right-0">
           <IconButton
             icon="arrow-up"
             label={t('chat.composer.send')}

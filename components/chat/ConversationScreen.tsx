@@ -97,7 +97,7 @@ export function ConversationScreen({
       <TitledContent>
         <AccountRequired feature="messages">
           <EmptyState
-            art="services"
+            art="tractor"
             title={t('chat.inboxOnly.title')}
             message={t('chat.inboxOnly.message')}
           >

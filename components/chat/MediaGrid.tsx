@@ -5,7 +5,7 @@ import { Pressable, View } from 'react-native';
 import type { MediaResponse } from '@/store/api/generated/accountApi';
 import type { Attachment } from '@/store/outbox/types';
 
-import { AttachmentThumbnail, StoredThumbnail } from './MediaThumbnail';
+import { AttachmentThumbnail, formatDuration, StoredThumbnail } from './MediaThumbnail';
 
 /** The item indexes in each row, by item count. */
 const ROW_LAYOUTS: Record<number, number[][]> = {
@@ -33,12 +33,14 @@ export function MediaGrid({ items, onPressItem }: MediaGridProps): ReactElement 
   function renderItem(index: number, aspectRatio: number): ReactElement | null {
     const item = items[index];
     if (!item) return null;
+    const duration = 'fileName' in item ? item.durationSeconds : item.durationS;
+    const videoLabel = `${t('chat.media.play')} ${duration ? formatDuration(duration) : ''}`.trim();
     const photoLabel = t('chat.media.photo', { number: index + 1, total: items.length });
     return (
       <Pressable
         key={index}
         role="button"
-        aria-label={item.type === 'video' ? t('chat.media.play') : photoLabel}
+        aria-label={item.type === 'video' ? videoLabel : photoLabel}
         onPress={() => onPressItem(index)}
         className="flex-1 overflow-hidden rounded-[17px] active:opacity-80"
         style={{ aspectRatio }}

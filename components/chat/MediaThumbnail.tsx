@@ -20,6 +20,10 @@ interface ThumbnailProps {
   onError?: () => void;
 }
 
+export function formatDuration(durationSeconds: number): string {
+  return moment.utc(Math.max(1, durationSeconds) * 1000).format('m:ss');
+}
+
 function Thumbnail({ type, source, durationSeconds, onError }: ThumbnailProps): ReactElement {
   const isVideo = type === 'video';
   return (
@@ -31,7 +35,7 @@ function Thumbnail({ type, source, durationSeconds, onError }: ThumbnailProps): 
         <Image
           source={source}
           recyclingKey={source.uri}
-          alt=""
+          accessibilityLabel=""
           onError={onError}
           style={StyleSheet.absoluteFill}
         />
@@ -44,7 +48,7 @@ function Thumbnail({ type, source, durationSeconds, onError }: ThumbnailProps): 
       {durationSeconds ? (
         <View className="absolute bottom-1.5 left-1.5 rounded-full bg-inverse px-2 py-0.5">
           <Text variant="small" color="white">
-            {moment.utc(Math.max(1, durationSeconds) * 1000).format('m:ss')}
+            {formatDuration(durationSeconds)}
           </Text>
         </View>
       ) : null}

@@ -11,9 +11,9 @@ import { selectIsSessionExpired } from '@/store/session/sessionSlice';
 
 import { EmptyState } from '../common/EmptyState';
 import { RetryBanner } from '../common/RetryBanner';
-import { Skeleton } from '../common/Skeleton';
 
 import { MessageList } from './MessageList';
+import { ThreadSkeleton } from './ThreadSkeleton';
 import { buildTimeline } from './timeline';
 import type { OtherParty } from './useOtherParty';
 import { useThread } from './useThread';
@@ -66,8 +66,7 @@ export function ThreadContent({
         />
       );
     }
-    if (isResolving || (conversationId && !thread.error))
-      return <Skeleton rowCount={3} rowHeight={64} />;
+    if (isResolving || (conversationId && !thread.error)) return <ThreadSkeleton />;
     const isTeam = party.kind === 'team';
     return (
       <ScrollView contentContainerClassName="grow" tabIndex={0}>

@@ -24,10 +24,12 @@ test('conversation', async ({ app, capture, context, page }) => {
   await capture('chat-photo');
   await app.press(app.t('common.close'));
 
-  await attachFiles(app, PHOTO_PATHS);
+  await attachFiles(app, PHOTO_PATHS.slice(0, 2));
   await getComposer(app).fill(
     'Not yet. These are from the top of the slope, where the soil is thinner.',
   );
+  await capture('chat-draft');
+  await attachFiles(app, PHOTO_PATHS.slice(2));
   await capture('chat-draft-limit');
 
   await context.setOffline(true);
@@ -63,7 +65,11 @@ test('first message', async ({ app, capture }) => {
   await app.mockResponse('/conversations', EMPTY_PAGE);
   await app.open('/conversation');
   await capture('chat-empty');
+});
 
+test('general contact', async ({ app, capture }) => {
+  await app.signIn();
+  await app.mockResponse('/conversations', EMPTY_PAGE);
   await app.mockResponse('/representative', {
     regionId: 'pt-alentejo',
     regionName: { en: 'Alentejo' },
@@ -109,7 +115,7 @@ test('earlier conversation', async ({ app, capture, page }) => {
   await capture('chat-closed');
 
   await page.mouse.move(160, 300);
-  await page.mouse.wheel(0, -5000);
+  while (!(await page.getByText('Message 38').isVisible())) await page.mouse.wheel(0, -100);
   await capture('chat-history');
 
   await app.failRequests('/conversations');

@@ -54,7 +54,7 @@ export function RemoteImage({
           recyclingKey={url}
           contentFit={contentFit}
           placeholderContentFit={contentFit}
-          alt={label ?? ''}
+          accessibilityLabel={label ?? ''}
           accessible={label !== undefined}
           onError={() => setFailures([...failures, { uri, isOnline }])}
           style={StyleSheet.absoluteFill}

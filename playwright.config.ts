@@ -2,7 +2,8 @@ import { execSync } from 'node:child_process';
 
 import { defineConfig } from '@playwright/test';
 
-import { APP_URL } from './e2e/support/addresses';
+import { API_URL, APP_URL } from './e2e/support/addresses';
+import { PYTHON_PATH } from './scripts/python';
 
 const PHONE = { viewport: { width: 390, height: 844 }, locale: 'en-GB' };
 const SCREENSHOT_FILES = '*.screens.ts';
@@ -13,7 +14,22 @@ const chromiumPath =
     .toString()
     .trim();
 
+const WEB_SERVERS = [
+  {
+    command: `${PYTHON_PATH} -m dev.server.end_to_end ${new URL(API_URL).port}`,
+    url: `${API_URL}/api/v1/health/ready`,
+    timeout: 180_000,
+  },
+  {
+    command: `expo export dev --platform web --output-dir .data/web && sirv dev/.data/web --single --quiet --port ${new URL(APP_URL).port}`,
+    env: { EXPO_PUBLIC_API_URL: API_URL },
+    url: APP_URL,
+    timeout: 600_000,
+  },
+];
+
 export default defineConfig({
+  webServer: process.env.E2E_APP_URL ? [] : WEB_SERVERS,
   testDir: 'e2e',
   timeout: 120_000,
   expect: { timeout: 20_000 },

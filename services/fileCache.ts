@@ -6,6 +6,7 @@ export interface FileCache {
   getLocalUri(url: string): string | null;
   /** Stores `url` unless it is stored already, and returns its local URI. */
   download(url: string): Promise<string>;
+  readBase64(localUri: string): Promise<string>;
   /** Deletes every stored file whose URL is not in `urls`. */
   removeAllExcept(urls: readonly string[]): Promise<void>;
   getTotalBytes(): number;

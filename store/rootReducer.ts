@@ -1,6 +1,5 @@
 import { combineReducers, type Reducer, type StateFromReducersMapObject } from '@reduxjs/toolkit';
 
-
 import { alertsApi } from './alerts/alertsApi';
 import { alertsSlice } from './alerts/alertsSlice';
 import { cacheStatusSlice } from './cache/cacheStatusSlice';

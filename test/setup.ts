@@ -18,5 +18,7 @@ jest.mock('expo-camera', () => ({ CameraView: require('./fakes/FakeCameraView').
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 jest.mock('expo-video', () => require('./fakes/fakeVideo'));
 
+jest.mock('react-native-webview', () => ({ WebView: require('./fakes/FakeWebView').FakeWebView }));
+
 setUpTests();
 configure({ asyncUtilTimeout: 3000 });

@@ -1,7 +1,55 @@
 import { test } from '../support/fixtures';
 
-test('home', async ({ app, capture }) => {
+test('home and more', async ({ app, capture, page }) => {
   await app.signIn();
   await app.open();
+  await page.getByText(app.t('home.favourites.crop')).waitFor();
+  await page.getByText(app.t('common.today')).first().waitFor();
   await capture('home');
+  await page.getByText(app.t('news.latest')).evaluate((heading) => heading.scrollIntoView());
+  await capture('home-end');
+
+  await app.press(app.t('common.tabs.more'), 'tab');
+  await page.getByText(app.t('offline.status.complete.title')).waitFor();
+  await capture('more');
+  await app.press(app.t('offline.status.complete.title'));
+  await capture('offline-content');
+  await app.press(app.t('offline.clear.action'));
+  await capture('offline-clear');
+
+  await app.abortRequests();
+  await app.open();
+  await capture('home-offline');
+  await app.open('/about');
+  await capture('about');
+});
+
+test('home of a guest', async ({ app, capture }) => {
+  await app.browseAsGuest();
+  await app.open();
+  await capture('home-guest');
+});
+
+test('home of a representative', async ({ app, capture }) => {
+  await app.signIn('rui@example.com');
+  await app.open();
+  await capture('home-representative');
+});
+
+test('home while loading', async ({ app, capture }) => {
+  await app.browseAsGuest();
+  await app.stallRequests();
+  await app.open();
+  await capture('home-loading');
+  await app.open('/offline');
+  await capture('offline-saving');
+});
+
+test('home when the server fails', async ({ app, capture }) => {
+  await app.browseAsGuest();
+  await app.failRequests();
+  await app.open();
+  await capture('home-error');
+  await app.open('/offline');
+  await capture('offline-interrupted');
 });

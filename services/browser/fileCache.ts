@@ -3,6 +3,16 @@ import type { FileCache } from '../fileCache';
 
 const CACHE_NAME = 'catalogue';
 
+async function readBase64(localUri: string): Promise<string> {
+  const blob = await (await fetch(localUri)).blob();
+  return new Promise((resolve, reject) => {
+    const reader = new FileReader();
+    reader.onload = () => resolve(String(reader.result).replace(/^data:.*;base64,/, ''));
+    reader.onerror = () => reject(reader.error);
+    reader.readAsDataURL(blob);
+  });
+}
+
 /** Keeps files in Cache Storage and hands them out as object URLs. */
 export function createBrowserFileCache(apiOrigin: string): FileCache {
   const storedFiles = new Map<string, { uri: string; sizeBytes: number }>();
@@ -39,6 +49,7 @@ export function createBrowserFileCache(apiOrigin: string): FileCache {
     },
     getLocalUri,
     download: async (url) => getLocalUri(url) ?? downloadFile(url),
+    readBase64,
     async removeAllExcept(urls) {
       const retainedKeys = new Set(urls.map(getCacheKey));
       const cache = await caches.open(CACHE_NAME);

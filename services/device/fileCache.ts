@@ -47,6 +47,7 @@ export function createDeviceFileCache(apiOrigin: string): FileCache {
     },
     getLocalUri,
     download: async (url) => getLocalUri(url) ?? downloadFile(url),
+    readBase64: (localUri) => new File(localUri).base64(),
     async removeAllExcept(urls) {
       const retainedNames = new Set(urls.map(getCacheFileName));
       for (const [name, { uri }] of storedFiles) {

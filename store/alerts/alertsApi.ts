@@ -6,7 +6,6 @@ const invalidateOnSuccess = (_result: unknown, error: unknown): 'Alerts'[] =>
 
 export const alertsApi = accountApi
   .enhanceEndpoints({
-    addTagTypes: ['Alerts'],
     endpoints: {
       markAlertRead: { invalidatesTags: invalidateOnSuccess },
       markAllAlertsRead: { invalidatesTags: invalidateOnSuccess },

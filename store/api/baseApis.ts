@@ -17,6 +17,7 @@ const sharedOptions = {
 export const publicApiBase = createApi({
   ...sharedOptions,
   reducerPath: 'publicApi',
+  tagTypes: ['News'],
   baseQuery: publicBaseQuery,
   refetchOnMountOrArgChange: PUBLIC_REVALIDATION_AGE_SECONDS,
   extractRehydrationInfo: createRehydrationExtractor('publicApi'),
@@ -25,6 +26,7 @@ export const publicApiBase = createApi({
 export const accountApiBase = createApi({
   ...sharedOptions,
   reducerPath: 'accountApi',
+  tagTypes: ['Alerts'],
   baseQuery: accountBaseQuery,
   refetchOnMountOrArgChange: true,
   extractRehydrationInfo: createRehydrationExtractor('accountApi'),

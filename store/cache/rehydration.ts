@@ -5,7 +5,7 @@ import type { ApiName, CacheEntry } from './cacheEntry';
 
 export const cacheRestored = createAction<CacheEntry[]>('cache/restored');
 
-type ApiState<Name extends ApiName> = CombinedState<Record<never, never>, never, Name>;
+type ApiState<Name extends ApiName> = CombinedState<Record<never, never>, string, Name>;
 
 /** Builds RTK Query's `extractRehydrationInfo` option for one of the two APIs. */
 export function createRehydrationExtractor<Name extends ApiName>(apiName: Name) {

@@ -7,7 +7,7 @@ export const cursorPageOptions = {
   getNextPageParam: (page: { nextCursor: Cursor }): Cursor => page.nextCursor,
 };
 
-export const newsApi = publicApi.enhanceEndpoints({ addTagTypes: ['News'] }).injectEndpoints({
+export const newsApi = publicApi.injectEndpoints({
   endpoints: (build) => ({
     listNewsPages: build.infiniteQuery<NewsPageResponse, void, Cursor>({
       // Home revalidates the feed often, and must not fetch every page that was ever read.

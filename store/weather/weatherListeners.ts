@@ -1,6 +1,6 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 
-import { appForegrounded, connectionRestored } from '../actions';
+import { appForegrounded, connectionRestored, refreshRequested } from '../actions';
 import { publicApi } from '../api/generated/publicApi';
 import { selectLocation } from '../location/locationSlice';
 import type { StartListening } from '../types';
@@ -10,7 +10,7 @@ export const WEATHER_CACHE_SECONDS = 60 * 60;
 /** RTK Query's own refetch on focus and on reconnect ignores the age of the cached response. */
 export function addWeatherListeners(startListening: StartListening): void {
   startListening({
-    matcher: isAnyOf(appForegrounded, connectionRestored),
+    matcher: isAnyOf(appForegrounded, connectionRestored, refreshRequested),
     effect: (_action, { dispatch, getState }) => {
       const cell = selectLocation(getState())?.weatherCellId;
       if (!cell) return;

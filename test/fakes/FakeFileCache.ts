@@ -14,6 +14,7 @@ export class FakeFileCache implements FileCache {
 
   open = async () => {};
   getLocalUri = (url: string) => (this.storedUrls.has(url) ? `file:///catalogue${url}` : null);
+  readBase64 = async (localUri: string) => btoa(localUri);
   getTotalBytes = () => this.storedUrls.size * FILE_SIZE_BYTES;
 
   async download(url: string) {

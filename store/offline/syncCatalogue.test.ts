@@ -1,0 +1,146 @@
+import { createEnvironment } from '@/test/environment';
+import { openTestStore, waitForBackgroundWork } from '@/test/openTestStore';
+import { signIn } from '@/test/renderApp';
+
+import { refreshRequested } from '../actions';
+import { publicApi } from '../api/generated/publicApi';
+
+import { downloadDocument } from './downloadDocument';
+import { clearRequested, downloadRequested } from './offlineSlice';
+
+const THUMBNAIL = '/files/grapevine-mg.thumb.webp';
+const FULL_IMAGE = '/files/grapevine-mg.webp';
+const SAFETY_SHEET = '/files/folia-magnesium-safety.pdf';
+
+let environment;
+let fileCache;
+
+beforeEach(() => {
+  environment = createEnvironment();
+  fileCache = environment.services.fileCache;
+});
+
+async function dispatchAndWait(store, action) {
+  store.dispatch(action);
+  await waitForBackgroundWork();
+}
+
+async function setNetworkStatus(changes) {
+  environment.services.network.setStatus(changes);
+  await waitForBackgroundWork();
+}
+
+function selectDisorders(store, cropId) {
+  return publicApi.endpoints.listDisorders.select({ cropId })(store.getState()).data;
+}
+
+test('a metered connection downloads thumbnails and no full image', async () => {
+  await openTestStore(environment);
+
+  expect(fileCache.storedUrls).toContain(THUMBNAIL);
+  expect(fileCache.storedUrls).not.toContain(FULL_IMAGE);
+});
+
+test('an unmetered connection downloads every thumbnail before any full image', async () => {
+  await setNetworkStatus({ isUnmetered: true });
+
+  await openTestStore(environment);
+
+  const disorderUrls = [...fileCache.storedUrls].filter((url) => url.includes('grapevine-'));
+  const areThumbnails = disorderUrls.map((url) => url.includes('.thumb.'));
+  expect(areThumbnails).toEqual([true, true, true, false, false, false]);
+});
+
+test('full images are downloaded when the connection becomes unmetered', async () => {
+  await openTestStore(environment);
+
+  await setNetworkStatus({ isUnmetered: true });
+
+  expect(fileCache.storedUrls).toContain(FULL_IMAGE);
+});
+
+test('a request downloads full images on a metered connection', async () => {
+  const store = await openTestStore(environment);
+
+  await dispatchAndWait(store, downloadRequested());
+
+  expect(fileCache.storedUrls).toContain(FULL_IMAGE);
+  expect(store.getState().offline.outcome).toBe('complete');
+});
+
+test('the safety sheet of a favourite product is downloaded', async () => {
+  signIn(environment, { favouriteProductIds: ['folia-magnesium'] });
+
+  await openTestStore(environment);
+
+  expect(fileCache.storedUrls).toContain(SAFETY_SHEET);
+});
+
+test('the safety sheet of another product is not downloaded', async () => {
+  signIn(environment);
+
+  await openTestStore(environment);
+
+  expect(fileCache.storedUrls).not.toContain(SAFETY_SHEET);
+});
+
+test('a replaced sheet that was opened is downloaded again and the old file deleted', async () => {
+  const store = await openTestStore(environment);
+  await store.dispatch(downloadDocument(SAFETY_SHEET));
+  environment.catalogue.documents[0].fileUrl = '/files/revision-2.pdf';
+
+  await dispatchAndWait(store, refreshRequested());
+
+  const storedSheets = [...fileCache.storedUrls].filter((url) => url.endsWith('.pdf'));
+  expect(storedSheets).toEqual(['/files/revision-2.pdf']);
+});
+
+test('a withdrawn crop loses its disorders and their images', async () => {
+  const store = await openTestStore(environment);
+  environment.catalogue.crops = environment.catalogue.crops.filter(({ id }) => id !== 'grapevine');
+  environment.catalogue.disorders = [];
+
+  await dispatchAndWait(store, refreshRequested());
+
+  expect(selectDisorders(store, 'grapevine')).toEqual([]);
+  expect(fileCache.storedUrls).not.toContain(THUMBNAIL);
+});
+
+test('a failed refresh deletes no file', async () => {
+  const store = await openTestStore(environment);
+  environment.server.failRoute('GET /disorders');
+
+  await dispatchAndWait(store, refreshRequested());
+
+  expect(fileCache.storedUrls).toContain(THUMBNAIL);
+});
+
+test('a file that cannot be stored does not stop the others', async () => {
+  fileCache.failingUrls.add(THUMBNAIL);
+
+  const store = await openTestStore(environment);
+
+  expect(fileCache.storedUrls).toContain('/files/grapevine-fe.thumb.webp');
+  expect(store.getState().offline.outcome).toBe('interrupted');
+});
+
+test('an interrupted sync resumes with only the missing file', async () => {
+  fileCache.failingUrls.add(THUMBNAIL);
+  await openTestStore(environment);
+  await setNetworkStatus({ isOnline: false });
+  fileCache.failingUrls.clear();
+  const download = jest.spyOn(fileCache, 'download');
+
+  await setNetworkStatus({ isOnline: true });
+
+  expect(download.mock.calls).toEqual([[THUMBNAIL]]);
+});
+
+test('cleared files are not downloaded again unprompted', async () => {
+  const store = await openTestStore(environment);
+  await dispatchAndWait(store, clearRequested());
+
+  await dispatchAndWait(store, refreshRequested());
+
+  expect(fileCache.storedUrls.size).toBe(0);
+});

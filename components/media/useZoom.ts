@@ -60,11 +60,10 @@ export function useZoom(testID: string, onZoomChange?: (isZoomed: boolean) => vo
     y.set(isAnimated ? withTiming(target.y) : target.y);
   };
 
-  const toggleZoomAt = (point: Point): void => {
+  const toggleScaleAt = (point: Point): void => {
     'worklet';
     const targetScale = isZoomed ? 1 : DOUBLE_TAP_SCALE;
     setTransform(zoomAboutPoint(IDENTITY_TRANSFORM, targetScale, point, point), true);
-    scheduleOnRN(reportZoom, !isZoomed);
   };
 
   const pinch = usePinchGesture({
@@ -105,7 +104,10 @@ export function useZoom(testID: string, onZoomChange?: (isZoomed: boolean) => vo
     testID: `${testID}-double-tap`,
     numberOfTaps: 2,
     maxDistance: 24,
-    onActivate: (event) => toggleZoomAt(toCentredPoint(event.x, event.y)),
+    onActivate: (event) => {
+      toggleScaleAt(toCentredPoint(event.x, event.y));
+      scheduleOnRN(reportZoom, !isZoomed);
+    },
   });
 
   return {
@@ -114,7 +116,10 @@ export function useZoom(testID: string, onZoomChange?: (isZoomed: boolean) => vo
       transform: [{ translateX: x.get() }, { translateY: y.get() }, { scale: scale.get() }],
     })),
     isZoomed,
-    toggleZoom: () => toggleZoomAt(CENTRE),
+    toggleZoom: () => {
+      toggleScaleAt(CENTRE);
+      reportZoom(!isZoomed);
+    },
     measureViewport: ({ nativeEvent: { layout } }) =>
       viewport.set({ width: layout.width, height: layout.height }),
     measureImage: ({ width, height }) => aspectRatio.set(width / height || 1),

@@ -1,0 +1,2 @@
+// Declares the `toHaveAnimatedStyle` matcher.
+import 'react-native-reanimated/lib/typescript/jestUtils/index.native';

@@ -75,6 +75,13 @@ export function listCautions(weather: WeatherResponse, nowMs: number): Caution[]
   });
 }
 
+/** What `cautions`, of which there is at least one, advise against together. */
+export function getAffectedOperation(cautions: readonly Caution[]): Caution['affects'] {
+  return cautions
+    .map(({ affects }) => affects)
+    .reduce((combined, affects) => (combined === affects ? combined : 'both'));
+}
+
 /** Today's most severe caution, or else the first of the most severe kind in the coming days. */
 export function findHeadlineCaution(cautions: readonly Caution[]): Caution | undefined {
   return (

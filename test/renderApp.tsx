@@ -33,7 +33,10 @@ export async function renderApp({ services }: Environment, path?: string) {
 export async function restartApp(environment: Environment, path?: string) {
   await act(() => jest.advanceTimersByTimeAsync(100));
   await screen.unmount();
+  // Clearing the timers also resets the fake clock.
+  const nowMs = Date.now();
   jest.clearAllTimers();
+  jest.setSystemTime(nowMs);
   await renderApp(environment, path);
 }
 

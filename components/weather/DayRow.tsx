@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { Caution } from '@/domain/weatherCautions';
 import { getSkyCondition, type CalendarDay } from '@/domain/weatherDays';
@@ -16,6 +16,9 @@ import { CAUTION_STYLES } from './cautionStyles';
 import { useWeatherText } from './useWeatherText';
 import { WindArrow } from './WindArrow';
 
+/** In points at the default text size. They align the rows. */
+const COLUMN_WIDTHS = { precipitation: 64, wind: 92, temperatures: 64 };
+
 interface DayRowProps {
   day: CalendarDay;
   cautions: Caution[];
@@ -28,16 +31,17 @@ export function DayRow({ day: { date, offset, values }, cautions }: DayRowProps)
   const formatDay = (pattern: string): string =>
     offset === 0 ? t('common.today') : formatDate(date, pattern);
   const name = formatDay('ddd D');
-  const label = [formatDay('dddd D'), text.describeDay(values), ...cautions.map(text.formatAdvice)];
+  const advice = cautions.length > 0 && text.formatAdvice(cautions);
+  const label = [formatDay('dddd D'), text.describeDay(values), advice].filter(Boolean).join('. ');
 
   return (
     <View
       accessible
       role="listitem"
-      aria-label={label.join('. ')}
-      className="gap-1.5 border-t border-border py-2"
+      aria-label={label}
+      className="gap-0.5 border-t border-border py-2.5"
     >
-      <View className="min-h-9 flex-row flex-wrap items-center gap-x-1">
+      <View className="flex-row flex-wrap items-center">
         <Text weight="bold" className="flex-1">
           {name.charAt(0).toUpperCase() + name.slice(1)}
         </Text>
@@ -47,17 +51,22 @@ export function DayRow({ day: { date, offset, values }, cautions }: DayRowProps)
           <Text color="secondary">{t('weather.missingDay')}</Text>
         )}
       </View>
-      {cautions.map((caution) => (
-        <View key={caution.kind} className="items-start gap-0.5 pb-0.5">
-          <Tag
-            label={t(`weather.cautions.${caution.kind}.name`)}
-            {...CAUTION_STYLES[caution.kind]}
-          />
+      {advice && (
+        <View className="gap-1 pb-1">
+          <View className="flex-row flex-wrap gap-1.5">
+            {cautions.map(({ kind }) => (
+              <Tag
+                key={kind}
+                label={t(`weather.cautions.${kind}.name`)}
+                {...CAUTION_STYLES[kind]}
+              />
+            ))}
+          </View>
           <Text variant="caption" color="secondary">
-            {text.formatAdvice(caution)}
+            {advice}
           </Text>
         </View>
-      ))}
+      )}
     </View>
   );
 }
@@ -66,6 +75,7 @@ export function DayRow({ day: { date, offset, values }, cautions }: DayRowProps)
 function DayMeasures({ day }: { day: WeatherDayResponse }): ReactElement {
   const text = useWeatherText();
   const isNarrow = useIsNarrow();
+  const { fontScale } = useWindowDimensions();
 
   const art = <Art name={getSkyCondition(day)} size={32} />;
   const precipitation = (
@@ -73,13 +83,17 @@ function DayMeasures({ day }: { day: WeatherDayResponse }): ReactElement {
       variant="caption"
       weight="bold"
       color="blue"
-      className={isNarrow ? '' : 'min-w-[62px] text-right'}
+      className={isNarrow ? '' : 'text-right'}
+      style={{ minWidth: COLUMN_WIDTHS.precipitation * fontScale }}
     >
       {text.formatPrecipitation(day)}
     </Text>
   );
   const wind = (
-    <View className="min-w-[86px] flex-row items-center gap-1 pl-2.5">
+    <View
+      className="flex-row items-center gap-1 pl-4"
+      style={{ minWidth: COLUMN_WIDTHS.wind * fontScale }}
+    >
       <WindArrow directionDeg={day.windDirDeg} color="secondary" />
       <View className={isNarrow ? 'flex-row items-baseline gap-1' : ''}>
         <Text variant="caption" weight="semibold">
@@ -92,7 +106,10 @@ function DayMeasures({ day }: { day: WeatherDayResponse }): ReactElement {
     </View>
   );
   const temperatures = (
-    <View className="min-w-[62px] flex-row justify-end gap-1">
+    <View
+      className="flex-row justify-end gap-1"
+      style={{ minWidth: COLUMN_WIDTHS.temperatures * fontScale }}
+    >
       <Text weight="bold">{text.formatTemperature(day.tMax)}</Text>
       <Text color="secondary">{text.formatTemperature(day.tMin)}</Text>
     </View>

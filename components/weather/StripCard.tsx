@@ -30,7 +30,6 @@ export function StripCard({ art, label, footer, onPress, children }: StripCardPr
   return (
     <Pressable
       role="button"
-      aria-label={`${label}. ${footer.text}`}
       onPress={onPress}
       className="overflow-hidden rounded-card bg-primary-strong px-4 active:opacity-80"
     >
@@ -40,7 +39,7 @@ export function StripCard({ art, label, footer, onPress, children }: StripCardPr
         end={{ x: 1, y: 1 }}
         style={StyleSheet.absoluteFill}
       />
-      <View className="min-h-[84px] flex-row items-center gap-3 py-3">
+      <View role="img" aria-label={label} className="min-h-[84px] flex-row items-center gap-3 py-3">
         <Art name={art} size={isNarrow ? 44 : 58} />
         {children}
       </View>

@@ -7,14 +7,15 @@ import { PAST_DAY_COUNT, type CalendarDay } from '@/domain/weatherDays';
 import { useFormat } from '@/i18n/useFormat';
 
 import { Card } from '../common/Card';
+import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
 
 import { ChartPlot } from './ChartPlot';
 
 const LEGEND = [
-  { series: 'max', markerClass: 'rounded-full bg-chart-max' },
-  { series: 'min', markerClass: 'rounded-full bg-unit' },
-  { series: 'rain', markerClass: 'bg-chart-rain' },
+  { series: 'max', icon: 'ellipse', color: 'chart-max' },
+  { series: 'min', icon: 'ellipse', color: 'unit' },
+  { series: 'rain', icon: 'square', color: 'chart-rain' },
 ] as const;
 
 /** A screen reader gets one image with a summary of each period; the day list has the detail. */
@@ -42,7 +43,7 @@ export function WeatherChart({ days }: { days: CalendarDay[] }): ReactElement {
   ].join('. ');
 
   return (
-    <Card className="px-2 py-3.5">
+    <Card className="px-2 py-3">
       <View accessible role="img" aria-label={label} className="gap-1.5">
         <View className="flex-row justify-between gap-3 px-2">
           <Text variant="caption" weight="semibold" color="secondary" className="shrink">
@@ -53,15 +54,16 @@ export function WeatherChart({ days }: { days: CalendarDay[] }): ReactElement {
           </Text>
         </View>
         <View
+          testID="weather-plot"
           onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
           style={{ height: CHART_LAYOUT.height }}
         >
           {width > 0 && <ChartPlot days={days} width={width} />}
         </View>
-        <View className="flex-row flex-wrap justify-center gap-x-3.5">
-          {LEGEND.map(({ series, markerClass }) => (
+        <View className="flex-row flex-wrap justify-center gap-3">
+          {LEGEND.map(({ series, icon, color }) => (
             <View key={series} className="flex-row items-center gap-1.5">
-              <View className={`h-2 w-2 ${markerClass}`} />
+              <Icon name={icon} size={9} color={color} />
               <Text variant="caption" color="secondary">
                 {t(`weather.chart.${series}`)}
               </Text>

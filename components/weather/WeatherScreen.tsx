@@ -79,7 +79,7 @@ function ForecastBody({ forecast, onRefresh }: ForecastBodyProps): ReactElement 
         {t('weather.cautionsNote')}
       </Text>
       <Section title={t('weather.pastDays')}>
-        <Text variant="caption" color="secondary" className="-mt-2 mb-2.5">
+        <Text variant="caption" color="secondary" className="pb-2">
           {t('weather.pastDaysNote')}
         </Text>
         {renderDays(t('weather.pastDays'), days.slice(0, PAST_DAY_COUNT).reverse())}

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import type { Caution } from '@/domain/weatherCautions';
+import { getAffectedOperation, type Caution } from '@/domain/weatherCautions';
 import { getCompassPoint, getSkyCondition } from '@/domain/weatherDays';
 import { useFormat } from '@/i18n/useFormat';
 import type { WeatherDayResponse } from '@/store/api/generated/publicApi';
@@ -16,8 +16,8 @@ interface WeatherText {
   describeDay(day: WeatherDayResponse | undefined): string;
   /** "Heavy rain on Thursday: 24 mm" */
   formatHeadline(caution: Caution): string;
-  /** "Avoid spraying: daytime wind of 5.4 m/s" */
-  formatAdvice(caution: Caution): string;
+  /** One day's cautions: "Avoid spraying: daytime wind of 5.4 m/s; 3 mm of rain" */
+  formatAdvice(cautions: Caution[]): string;
   /** "Avoid spraying today: daytime wind of 5.4 m/s" */
   formatDatedAdvice(caution: Caution): string;
 }
@@ -32,10 +32,13 @@ export function useWeatherText(): WeatherText {
     return t('weather.when.weekday', { weekday: formatDate(date, 'dddd') });
   }
 
-  function getAdviceParts({ affects, kind, value }: Caution): { advice: string; reason: string } {
+  function getAdviceParts(cautions: Caution[]): { advice: string; reason: string } {
+    const reasons = cautions.map(({ kind, value }) =>
+      t(`weather.cautions.${kind}.reason`, { value: formatNumber(value) }),
+    );
     return {
-      advice: t(`weather.avoid.${affects}`),
-      reason: t(`weather.cautions.${kind}.reason`, { value: formatNumber(value) }),
+      advice: t(`weather.avoid.${getAffectedOperation(cautions)}`),
+      reason: reasons.join(t('weather.reasonSeparator')),
     };
   }
 
@@ -62,8 +65,8 @@ export function useWeatherText(): WeatherText {
         when: formatWhen(caution),
         value: formatNumber(caution.value),
       }),
-    formatAdvice: (caution) => t('weather.advice', getAdviceParts(caution)),
+    formatAdvice: (cautions) => t('weather.advice', getAdviceParts(cautions)),
     formatDatedAdvice: (caution) =>
-      t('weather.datedAdvice', { ...getAdviceParts(caution), when: formatWhen(caution) }),
+      t('weather.datedAdvice', { ...getAdviceParts([caution]), when: formatWhen(caution) }),
   };
 }

@@ -59,9 +59,10 @@ test('a PDF opens in the document viewer', async () => {
   expect(await screen.findByRole('heading', { name: 'Wheat yields' })).toBeOnTheScreen();
 });
 
-test('a video plays at once', async () => {
+test('a video plays once it is ready', async () => {
   await press(/Factory tour/);
   await screen.findByTestId('video-view');
+  await act(async () => videoPlayers.at(-1)?.setStatus('readyToPlay'));
 
   expect(videoPlayers.at(-1)).toMatchObject({
     uri: 'https://api.test/files/tour.mp4',

@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { createEnvironment, type Environment } from '@/test/environment';
 import type { FakeNotifications } from '@/test/fakes/FakeNotifications';
@@ -69,7 +69,8 @@ test('signing out offline unregisters the phone', async () => {
   await waitFor(() => expect(phone.isRegistered).toBe(true));
   await setOnline(environment, false);
 
-  await press('Sign out');
+  await press(/Sign out/);
+  await userEvent.press(await screen.findByLabelText('Sign out'));
 
   await waitFor(() => expect(phone.isRegistered).toBe(false));
 });

@@ -1,7 +1,7 @@
-import { buildLibraryItem, buildNewsItem } from '@/test/factories/news';
-
 import { API_URL } from '../support/addresses';
 import { expect, test } from '../support/fixtures';
+
+import { buildLibraryItem, buildNewsItem } from '@/test/factories/news';
 
 const LISTS = [
   { name: 'news', path: '/news', apiPath: '/news', emptyBody: { items: [], nextCursor: null } },
@@ -45,10 +45,9 @@ test('news feed and item', async ({ app, page, capture }) => {
   await capture('news-feed');
   await app.press(app.t('news.recommendation'));
   await capture('news-item');
-  await page.mouse.wheel(0, 2000);
-  await capture('news-item-links');
   await app.abortRequests('/news');
   await page.reload();
+  await page.getByText(app.t('common.banner.offline')).last().waitFor();
   await capture('news-item-offline');
 });
 
@@ -87,7 +86,10 @@ test('library and viewers', async ({ app, page, capture }) => {
   await capture('library-list');
   await app.press(app.t('library.types.infographic'));
   await capture('library-image');
-  await app.press(app.t('common.close'));
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: app.t('common.close') })
+    .click();
   await app.press(app.t('library.filters.video'), 'radio');
   await capture('library-filtered');
   await app.press(app.t('library.types.video'));
@@ -107,6 +109,7 @@ test('library with only the required fields', async ({ app, capture }) => {
   await capture('library-no-match');
   await app.press(app.t('library.noMatch.action'));
   await app.press(/Factory tour/);
+  await page.getByText(app.t('media.video.failedTitle')).waitFor();
   await capture('library-video-unplayable');
 });
 

@@ -26,10 +26,9 @@ export class FakeVideoPlayer extends EventEmitter<{
 /** Every player that was created, oldest first. */
 export const videoPlayers: FakeVideoPlayer[] = [];
 
-export function useVideoPlayer(uri: string, setup?: (player: FakeVideoPlayer) => void) {
+export function useVideoPlayer(uri: string) {
   const [player] = useState(() => {
     const newPlayer = new FakeVideoPlayer(uri);
-    setup?.(newPlayer);
     videoPlayers.push(newPlayer);
     return newPlayer;
   });

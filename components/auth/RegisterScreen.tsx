@@ -2,29 +2,27 @@ import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { LANGUAGE_NAMES, LANGUAGES } from '@/domain/language';
 import { useLanguage } from '@/i18n/useLanguage';
 import type { RegisterRequest } from '@/store/api/generated/publicApi';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { languageChosen } from '@/store/preferences/preferencesSlice';
 import { emailDrafted, selectEmailDraft } from '@/store/session/emailDraftSlice';
 import { selectUser } from '@/store/session/sessionSlice';
 import { register } from '@/store/session/sessionThunks';
 
 import { Card } from '../common/Card';
+import { Divider } from '../common/Divider';
 import { Text } from '../common/Text';
 import { ConsentRow } from '../profile/ConsentRow';
+import { LanguageRow } from '../profile/LanguageRow';
 
 import { AuthFooter } from './AuthFooter';
 import { AuthLayout } from './AuthLayout';
-import { ChoiceField, ProfessionField } from './ChoiceField';
 import { DiscardGuard } from './DiscardGuard';
 import { buildNextKeyProps, EmailField, NameField, NewPasswordField } from './fields';
+import { ProfessionField } from './ProfessionField';
 import { SubmitButton } from './SubmitButton';
 import { useCloseAuthScreens } from './useCloseAuthScreens';
 import { useSubmit } from './useSubmit';
-
-const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
 
 export function RegisterScreen(): ReactElement {
   const { t } = useTranslation();
@@ -62,13 +60,9 @@ export function RegisterScreen(): ReactElement {
         name="profession"
         render={({ field }) => <ProfessionField value={field.value} onChange={field.onChange} />}
       />
-      <ChoiceField
-        label={t('auth.fields.language')}
-        options={LANGUAGE_OPTIONS}
-        value={language}
-        onChange={(value) => dispatch(languageChosen(value))}
-      />
-      <Card className="px-4">
+      <Card className="px-4 py-1">
+        <LanguageRow />
+        <Divider />
         <Controller
           control={control}
           name="marketingConsent"

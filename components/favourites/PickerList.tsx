@@ -6,8 +6,7 @@ import { createTextSearch, sortByText } from '@/domain/textSearch';
 import type { Query } from '@/store/api/queries';
 import type { FavouriteKind } from '@/store/favourites/favouritesSlice';
 
-import { Button } from '../common/Button';
-import { EmptyState } from '../common/EmptyState';
+import { CatalogueEmptyState } from '../common/CatalogueEmptyState';
 import { QueryView } from '../common/QueryView';
 import type { SearchQuery } from '../common/SearchField';
 import { Text } from '../common/Text';
@@ -44,19 +43,12 @@ export function PickerList<Item extends { id: string }>({
     [query.currentData, getText],
   );
 
-  const emptyState = query.currentData?.length ? (
-    <EmptyState art="identifier" title={t('profile.favourites.noMatch', { query: search.query })}>
-      <Button
-        label={t('common.clearSearch')}
-        variant="outline"
-        onPress={() => search.setText('')}
-      />
-    </EmptyState>
-  ) : (
-    <EmptyState
-      art="crops"
-      title={t('profile.favourites.emptyTitle')}
-      message={t('profile.favourites.emptyMessage')}
+  const emptyState = (
+    <CatalogueEmptyState
+      kind={`${kind}s`}
+      isCatalogueEmpty={query.currentData?.length === 0}
+      onRefresh={query.refetch}
+      onShowAll={() => search.setText('')}
     />
   );
 

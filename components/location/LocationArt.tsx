@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useId, type ReactElement } from 'react';
 import Svg, { Circle, ClipPath, Defs, Ellipse, G, Path } from 'react-native-svg';
 
 import { colors } from '@/theme';
@@ -6,15 +6,16 @@ import { logoPaths } from '@/theme/logo';
 
 /** A map pin that stands in a field, on the indigo disc. */
 export function LocationArt({ size }: { size: number }): ReactElement {
+  const clipId = useId();
   return (
     <Svg aria-hidden width={size} height={size} viewBox="0 0 160 160">
       <Defs>
-        <ClipPath id="location-disc">
+        <ClipPath id={clipId}>
           <Circle cx={80} cy={80} r={74} />
         </ClipPath>
       </Defs>
       <Circle cx={80} cy={80} r={80} fill={colors['disc-rim']} />
-      <G clipPath="url(#location-disc)">
+      <G clipPath={`url(#${clipId})`}>
         <Circle cx={80} cy={80} r={74} fill={colors.disc} />
         <Circle cx={124} cy={84} r={17} fill={colors.sun} />
         <Path d="M0 96Q35 78 75 94T160 92V160H0Z" fill={colors['accent-soft']} />

@@ -6,7 +6,7 @@ import type { UserResponse } from '@/store/api/generated/accountApi';
 import { useAppDispatch } from '@/store/hooks';
 import { saveDetails } from '@/store/profile/profileThunks';
 
-import { ProfessionField } from '../auth/ChoiceField';
+import { ProfessionField } from '../auth/ProfessionField';
 import { NameField } from '../auth/fields';
 import { SubmitButton } from '../auth/SubmitButton';
 import { useSubmit } from '../auth/useSubmit';

@@ -1,8 +1,6 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { LANGUAGE_NAMES } from '@/domain/language';
-import { useLanguage } from '@/i18n/useLanguage';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import type { UserResponse } from '@/store/api/generated/accountApi';
 
@@ -14,14 +12,12 @@ import { Section } from '../common/Section';
 import { useLocationLabel } from '../location/useLocationLabel';
 
 import { ConsentSetting } from './ConsentSetting';
-import { LanguageSheet } from './LanguageSheet';
+import { LanguageRow } from './LanguageRow';
 
 export function PreferencesSection({ user }: { user: UserResponse | null }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const language = useLanguage();
   const locationLabel = useLocationLabel();
-  const [isLanguageSheetVisible, setIsLanguageSheetVisible] = useState(false);
 
   return (
     <Section title={t('profile.preferences')}>
@@ -33,19 +29,10 @@ export function PreferencesSection({ user }: { user: UserResponse | null }): Rea
           onPress={() => navigation.navigate('LocationSetup')}
         />
         <Divider />
-        <ListRow
-          title={t('auth.fields.language')}
-          subtitle={LANGUAGE_NAMES[language]}
-          leading={<IconTile icon="globe-outline" hue="blue" />}
-          onPress={() => setIsLanguageSheetVisible(true)}
-        />
+        <LanguageRow />
         {user && <Divider />}
         {user && <ConsentSetting isGiven={user.marketingConsent} />}
       </Card>
-      <LanguageSheet
-        isVisible={isLanguageSheetVisible}
-        onClose={() => setIsLanguageSheetVisible(false)}
-      />
     </Section>
   );
 }

@@ -8,17 +8,23 @@ from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
 from terrafolia.adapters.interfaces import Adapters
+from terrafolia.core.database import REQUEST_QUERY_TIMEOUT_SECONDS
 from terrafolia.core.errors import register_error_handlers
 from terrafolia.core.runtime import Runtime
 from terrafolia.core.settings import Settings
 from terrafolia.files.router import router as files_router
+from terrafolia.media.schemas import MEDIA_URL_PREFIX
+from terrafolia.middleware.body_limit import BodyLimitMiddleware
+from terrafolia.middleware.compression import CompressionMiddleware
+from terrafolia.middleware.security_headers import SecurityHeadersMiddleware
+from terrafolia.middleware.unhandled_errors import UnhandledErrorMiddleware
 from terrafolia.realtime.endpoint import mount_socket_endpoint, socket_events
 from terrafolia.regions.place_index import load_place_index
 from terrafolia.routes import api_router
 
 
 def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
-    runtime = Runtime(settings, adapters)
+    runtime = Runtime(settings, adapters, REQUEST_QUERY_TIMEOUT_SECONDS)
 
     @asynccontextmanager
     async def manage_lifespan(_app: FastAPI) -> AsyncIterator[None]:
@@ -35,6 +41,10 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     app.webhooks.include_router(socket_events)
     mount_socket_endpoint(app, runtime)
     app.include_router(files_router)
+    # Each middleware wraps those added before it.
+    app.add_middleware(BodyLimitMiddleware, exempt_paths={MEDIA_URL_PREFIX})
+    app.add_middleware(CompressionMiddleware)
+    app.add_middleware(UnhandledErrorMiddleware)
     app.add_middleware(
         CORSMiddleware,
         allow_origins=settings.cors_origins,
@@ -42,4 +52,5 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
         allow_headers=["Authorization", "Content-Type", "If-None-Match"],
         expose_headers=["ETag", "Retry-After"],
     )
+    app.add_middleware(SecurityHeadersMiddleware)
     return app

@@ -1,11 +1,7 @@
 """Production scheduler entry point: `python -m terrafolia.scheduler`."""
 
-import asyncio
-
-from terrafolia.adapters.production import create_production_adapters
 from terrafolia.background import run_scheduler
-from terrafolia.core.settings import Settings
+from terrafolia.process import run_process
 
 if __name__ == "__main__":
-    settings = Settings()
-    asyncio.run(run_scheduler(settings, create_production_adapters(settings)))
+    run_process(run_scheduler)

@@ -1,11 +1,7 @@
 """Production worker entry point: `python -m terrafolia.worker`."""
 
-import asyncio
-
-from terrafolia.adapters.production import create_production_adapters
 from terrafolia.background import run_worker
-from terrafolia.core.settings import Settings
+from terrafolia.process import run_process
 
 if __name__ == "__main__":
-    settings = Settings()
-    asyncio.run(run_worker(settings, create_production_adapters(settings)))
+    run_process(run_worker)

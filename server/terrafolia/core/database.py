@@ -2,15 +2,19 @@
 
 from collections.abc import AsyncIterator, Awaitable, Callable
 from contextlib import asynccontextmanager
+from functools import partial
 
 from sqlalchemy import URL, make_url
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from terrafolia.core.connection import TimeoutConnection
+
 AfterCommitCallback = Callable[[], Awaitable[None]]
 
 AFTER_COMMIT_KEY = "after_commit_callbacks"
-CONNECT_TIMEOUT_SECONDS = 2
+REQUEST_QUERY_TIMEOUT_SECONDS = 4
+JOB_QUERY_TIMEOUT_SECONDS = 120
 
 
 def build_driver_url(database_url: object) -> URL:
@@ -18,15 +22,19 @@ def build_driver_url(database_url: object) -> URL:
     return make_url(str(database_url)).set(drivername="postgresql+psycopg")
 
 
-def create_engine(database_url: object) -> AsyncEngine:
+def create_engine(
+    database_url: object, query_timeout_seconds: float = JOB_QUERY_TIMEOUT_SECONDS
+) -> AsyncEngine:
+    url = build_driver_url(database_url)
+    libpq_url = url.set(drivername="postgresql").render_as_string(hide_password=False)
     return create_async_engine(
-        build_driver_url(database_url),
+        url,
+        async_creator=partial(TimeoutConnection.open_connection, libpq_url, query_timeout_seconds),
         pool_size=10,
         max_overflow=5,
         pool_timeout=5,
         pool_pre_ping=True,
         hide_parameters=True,
-        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "options": "-c timezone=UTC"},
     )
 
 

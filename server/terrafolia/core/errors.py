@@ -38,6 +38,16 @@ class ApiError(Exception):
         return JSONResponse(self.body.model_dump(), self.status, self.headers)
 
 
+class BodyTooLargeError(HTTPException):
+    """FastAPI turns any other exception that is raised while it reads a body into a 400."""
+
+    def __init__(self, max_size_bytes: int) -> None:
+        super().__init__(
+            HTTPStatus.REQUEST_ENTITY_TOO_LARGE,
+            f"The request body exceeds the limit of {max_size_bytes} bytes",
+        )
+
+
 def register_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(ApiError)
     async def handle_api_error(_request: Request, error: ApiError) -> JSONResponse:
@@ -46,7 +56,8 @@ def register_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(HTTPException)
     async def handle_http_exception(_request: Request, error: HTTPException) -> JSONResponse:
         status = HTTPStatus(error.status_code)
-        return ApiError(status, status.name.lower(), error.detail, error.headers).to_response()
+        code = "body_too_large" if isinstance(error, BodyTooLargeError) else status.name.lower()
+        return ApiError(status, code, error.detail, error.headers).to_response()
 
     @app.exception_handler(RequestValidationError)
     async def handle_validation_error(

@@ -11,6 +11,7 @@ import time
 from collections.abc import Iterator
 from contextlib import contextmanager
 from http import HTTPStatus
+from ipaddress import IPv6Address, IPv6Network
 from typing import Annotated, Any
 
 from fastapi import Depends, Request
@@ -27,6 +28,8 @@ logger = logging.getLogger(__name__)
 
 # After a failure Redis is skipped for this long, so that requests do not each wait for a timeout.
 FAILURE_COOLDOWN_SECONDS = 5
+# A subscriber can use any address of a /64, so the network counts as one client.
+IPV6_PREFIX_LENGTH = 64
 
 
 class RateLimitedError(ApiError):
@@ -41,7 +44,12 @@ class RateLimitedError(ApiError):
 
 async def get_client_address(request: Request) -> str:
     """Behind a proxy, uvicorn's `--forwarded-allow-ips` makes this the original client."""
-    return request.client.host if request.client else "unknown"
+    host = request.client.host if request.client else "unknown"
+    try:
+        address = IPv6Address(host)
+    except ValueError:
+        return host
+    return str(address.ipv4_mapped or IPv6Network((address, IPV6_PREFIX_LENGTH), strict=False))
 
 
 ClientAddress = Annotated[str, Depends(get_client_address)]

@@ -6,7 +6,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from terrafolia.adapters.interfaces import Adapters
 from terrafolia.catalogue.cache import CatalogueCache
-from terrafolia.core.database import create_engine, open_transaction
+from terrafolia.core.database import JOB_QUERY_TIMEOUT_SECONDS, create_engine, open_transaction
 from terrafolia.core.job_queue import JobQueue
 from terrafolia.core.rate_limits import RateLimiter
 from terrafolia.core.settings import Settings
@@ -14,10 +14,15 @@ from terrafolia.realtime.server import Realtime
 
 
 class Runtime:
-    def __init__(self, settings: Settings, adapters: Adapters) -> None:
+    def __init__(
+        self,
+        settings: Settings,
+        adapters: Adapters,
+        query_timeout_seconds: float = JOB_QUERY_TIMEOUT_SECONDS,
+    ) -> None:
         self.settings = settings
         self.adapters = adapters
-        self.engine = create_engine(settings.database_url)
+        self.engine = create_engine(settings.database_url, query_timeout_seconds)
         self.catalogue_cache = CatalogueCache(self.engine)
         self.job_queue = JobQueue(settings)
         self.rate_limiter = RateLimiter(settings, self.job_queue.redis)

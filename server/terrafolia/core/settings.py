@@ -1,14 +1,27 @@
 """Configuration, read from environment variables."""
 
+import sys
 from pathlib import Path
-from typing import Annotated, Literal
+from typing import Annotated, Literal, NoReturn, TypeVar
 
-from pydantic import AfterValidator, EmailStr, HttpUrl, PostgresDsn, RedisDsn, SecretStr
-from pydantic_settings import BaseSettings, SettingsConfigDict
+from pydantic import (
+    AfterValidator,
+    EmailStr,
+    HttpUrl,
+    PostgresDsn,
+    RedisDsn,
+    SecretStr,
+    ValidationError,
+)
+from pydantic_settings import BaseSettings, SettingsConfigDict, SettingsError
 
 MIN_SECRET_LENGTH = 32
 MIN_SECRET_DISTINCT_CHARACTERS = 10
 PLACEHOLDER_FRAGMENTS = ("change", "secret", "password", "example", "insecure")
+# uvicorn stops, instead of restarting the worker, when a worker exits with this status.
+STARTUP_FAILURE_STATUS = 3
+
+SettingsType = TypeVar("SettingsType", bound=BaseSettings)
 
 
 def validate_secret_key(secret_key: SecretStr) -> SecretStr:
@@ -36,6 +49,8 @@ class DatabaseSettings(BaseSettings):
 class StorageSettings(BaseSettings):
     """The subset that storing a file needs."""
 
+    model_config = SettingsConfigDict(env_ignore_empty=True)
+
     media_directory: Path = Path("media")
 
 
@@ -58,3 +73,23 @@ class Settings(DatabaseSettings, StorageSettings):
 
     weather_source_url: HttpUrl | None = None
     weather_source_api_key: SecretStr | None = None
+
+
+def exit_with_settings_error(reason: str) -> NoReturn:
+    print(f"Invalid settings: {reason}", file=sys.stderr)
+    sys.exit(STARTUP_FAILURE_STATUS)
+
+
+def load_settings(settings_class: type[SettingsType]) -> SettingsType:
+    """Read the environment, or exit with one line that names each invalid variable."""
+    try:
+        return settings_class()
+    except SettingsError as error:
+        exit_with_settings_error(f"{error}; a list must be a JSON array")
+    except ValidationError as error:
+        problems = []
+        for issue in error.errors():
+            name = str(issue["loc"][0]).upper()
+            reason = issue["msg"].removeprefix("Value error, ").removeprefix(f"{name} ")
+            problems.append(f"{name}: {'not set' if issue['type'] == 'missing' else reason}")
+        exit_with_settings_error("; ".join(problems))

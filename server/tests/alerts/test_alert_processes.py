@@ -1,8 +1,6 @@
 """The real scheduler and ARQ worker, on a Redis that the test can restart."""
 
 import asyncio
-import socket
-import subprocess
 
 import pytest
 
@@ -12,31 +10,6 @@ from terrafolia.core.settings import Settings
 
 POLL_INTERVAL_SECONDS = 0.1
 TIMEOUT_SECONDS = 60
-
-
-class RedisProcess:
-    """Keeps nothing on disk, so a restart loses every queued job."""
-
-    def __init__(self):
-        with socket.create_server(("127.0.0.1", 0)) as listener:
-            self.port = listener.getsockname()[1]
-        self.start()
-
-    def start(self):
-        command = ["redis-server", "--bind", "127.0.0.1", "--port", str(self.port), "--save", ""]
-        self.process = subprocess.Popen(command, stdout=subprocess.PIPE, text=True)
-        assert any("Ready to accept connections" in line for line in self.process.stdout)
-
-    def stop(self):
-        self.process.kill()
-        self.process.communicate()
-
-
-@pytest.fixture
-def redis_process():
-    redis_process = RedisProcess()
-    yield redis_process
-    redis_process.stop()
 
 
 @pytest.fixture

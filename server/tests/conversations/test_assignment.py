@@ -130,6 +130,7 @@ async def test_message_for_a_deleted_region_reaches_the_default_inbox(
 async def test_demoted_representative_loses_the_inbox(
     runtime, conversation_id, grower, representative, fetch_last_texts
 ):
+    await execute_sql(runtime, "UPDATE region SET rep_id = NULL")
     await execute_sql(runtime, "UPDATE user_account SET role = 'user'")
 
     assert await fetch_last_texts(representative) == []

@@ -1,39 +1,12 @@
 """Two uvicorn processes on the production entry point, sharing PostgreSQL and Redis."""
 
 import asyncio
-import os
-import socket
-import sys
 
 import pytest
-from httpx import AsyncClient
-from sqlalchemy import make_url
 
 from tests.support.conversation_factories import build_send_payload, wait_until
+from tests.support.processes import ApiWorker, build_environment
 from tests.support.tcp_proxy import TcpProxy
-
-STARTUP_TIMEOUT_SECONDS = 120
-
-
-class ApiWorker:
-    def __init__(self, environment):
-        self.environment = environment
-        self.listener = socket.create_server(("127.0.0.1", 0))
-        self.url = f"http://127.0.0.1:{self.listener.getsockname()[1]}"
-
-    async def start(self):
-        descriptor = self.listener.fileno()
-        self.process = await asyncio.create_subprocess_exec(
-            *(sys.executable, "-m", "uvicorn", "terrafolia.main:app", "--fd", str(descriptor)),
-            env=self.environment,
-            pass_fds=[descriptor],
-        )
-        async with AsyncClient(timeout=STARTUP_TIMEOUT_SECONDS, trust_env=False) as client:
-            await client.get(f"{self.url}/api/v1/health")
-
-    async def kill(self):
-        self.process.kill()
-        await self.process.wait()
 
 
 @pytest.fixture
@@ -46,14 +19,7 @@ async def redis_proxy(settings):
 
 @pytest.fixture
 async def workers(app, settings, redis_proxy):
-    redis_url = make_url(str(settings.redis_url)).set(host="127.0.0.1", port=redis_proxy.port)
-    environment = os.environ | {
-        "DATABASE_URL": str(settings.database_url),
-        "REDIS_URL": redis_url.render_as_string(hide_password=False),
-        "REDIS_KEY_PREFIX": settings.redis_key_prefix,
-        "SECRET_KEY": settings.secret_key.get_secret_value(),
-        "MEDIA_DIRECTORY": str(settings.media_directory),
-    }
+    environment = build_environment(settings, REDIS_URL=redis_proxy.rewrite_url(settings.redis_url))
     workers = [ApiWorker(environment), ApiWorker(environment)]
     try:
         await asyncio.gather(*(worker.start() for worker in workers))

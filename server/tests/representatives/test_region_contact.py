@@ -19,6 +19,7 @@ async def test_anyone_sees_only_the_public_fields(client, representative):
 
 
 async def test_demoted_account_is_not_shown(client, runtime, representative):
+    await execute_sql(runtime, "UPDATE region SET rep_id = NULL")
     await execute_sql(runtime, "UPDATE user_account SET role = 'user'")
 
     response = await client.get("/representative", params={"regionId": "pt-alentejo"})

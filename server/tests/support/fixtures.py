@@ -1,5 +1,6 @@
 """Fixtures on a real PostgreSQL and Redis. Each pytest process gets its own database."""
 
+import gc
 import os
 import secrets
 
@@ -20,12 +21,23 @@ from tests.support.mail import RecordingMailSender
 pytest_plugins = [
     "tests.support.conversation_fixtures",
     "tests.support.news_fixtures",
+    "tests.support.process_fixtures",
     "tests.support.weather_fixtures",
 ]
 
 DATABASE_URL = os.environ.get("DATABASE_URL", "postgresql://postgres@localhost:5432/terrafolia")
 REDIS_URL = os.environ.get("REDIS_URL", "redis://localhost:6379")
 TABLES_FILLED_BY_MIGRATIONS = {"nutrient", "catalogue_revision"}
+DELETE_ALL_ROWS = ";".join(
+    f'DELETE FROM "{table.name}"'
+    for table in reversed(load_metadata().sorted_tables)
+    if table.name not in TABLES_FILLED_BY_MIGRATIONS
+)
+
+
+def pytest_collection_finish():
+    """Otherwise each full garbage collection rescans every imported module."""
+    gc.freeze()
 
 
 @pytest.fixture(scope="session")
@@ -71,9 +83,7 @@ async def app(settings, adapters):
     """The application on empty tables."""
     app = create_app(settings, adapters)
     async with app.state.runtime.engine.begin() as connection:
-        for table in reversed(load_metadata().sorted_tables):
-            if table.name not in TABLES_FILLED_BY_MIGRATIONS:
-                await connection.execute(table.delete())
+        await connection.exec_driver_sql(DELETE_ALL_ROWS)
     yield app
     await app.state.runtime.close()
 

@@ -1,8 +1,9 @@
 import moment from 'moment';
 
+import { findHeadlineCaution, findRowCaution, listCautions } from './weatherCautions';
+
 import { buildWeather, type DayOverrides } from '@/test/factories/weather';
 
-import { findHeadlineCaution, findRowCaution, listCautions } from './weatherCautions';
 
 function listCurrentCautions(overrides: DayOverrides) {
   return listCautions(buildWeather(overrides), Date.now());

@@ -2,19 +2,19 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
-import type { Caution } from '@/domain/weatherCautions';
-import { getSkyCondition, type CalendarDay } from '@/domain/weatherDays';
-import { useFormat } from '@/i18n/useFormat';
-import type { WeatherDayResponse } from '@/store/api/generated/publicApi';
-
 import { Art } from '../common/Art';
 import { Tag } from '../common/Tag';
 import { Text } from '../common/Text';
 import { useIsNarrow } from '../common/useIsNarrow';
 
+import { WindArrow } from './WindArrow';
 import { CAUTION_STYLES } from './cautionStyles';
 import { useWeatherText } from './useWeatherText';
-import { WindArrow } from './WindArrow';
+
+import type { Caution } from '@/domain/weatherCautions';
+import { getSkyCondition, type CalendarDay } from '@/domain/weatherDays';
+import { useFormat } from '@/i18n/useFormat';
+import type { WeatherDayResponse } from '@/store/api/generated/publicApi';
 
 /** In points at the default text size. They align the rows. */
 const COLUMN_WIDTHS = { precipitation: 64, wind: 92, temperatures: 64 };
@@ -39,7 +39,7 @@ export function DayRow({ day: { date, offset, values }, cautions }: DayRowProps)
       accessible
       role="listitem"
       aria-label={label}
-      className="gap-0.5 border-t border-border py-2.5"
+      className="gap-1.5 border-t border-border py-2.5"
     >
       <View className="flex-row flex-wrap items-center">
         <Text weight="bold" className="flex-1">
@@ -52,7 +52,7 @@ export function DayRow({ day: { date, offset, values }, cautions }: DayRowProps)
         )}
       </View>
       {advice && (
-        <View className="gap-1 pb-1">
+        <View className="gap-1">
           <View className="flex-row flex-wrap gap-1.5">
             {cautions.map(({ kind }) => (
               <Tag

@@ -2,9 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { PAST_DAY_COUNT, type CalendarDay } from '@/domain/weatherDays';
-import type { ScreenProps } from '@/navigation/routes';
-
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
 import { Notice } from '../common/Notice';
@@ -18,8 +15,11 @@ import { Text } from '../common/Text';
 import { DayRow } from './DayRow';
 import { SourceCredit } from './SourceCredit';
 import { TodaySummary } from './TodaySummary';
-import { useForecast, type Forecast } from './useForecast';
 import { WeatherChart } from './WeatherChart';
+import { useForecast, type Forecast } from './useForecast';
+
+import { PAST_DAY_COUNT, type CalendarDay } from '@/domain/weatherDays';
+import type { ScreenProps } from '@/navigation/routes';
 
 export function WeatherScreen({ navigation }: ScreenProps<'Weather'>): ReactElement {
   const { t } = useTranslation();

@@ -1,9 +1,9 @@
 import moment from 'moment';
 
-import { buildWeather } from '@/test/factories/weather';
-
 import type { AppDriver } from '../support/AppDriver';
 import { expect, test } from '../support/fixtures';
+
+import { buildWeather } from '@/test/factories/weather';
 
 async function waitForText(app: AppDriver, text: string) {
   await expect(app.page.getByText(text).filter({ visible: true }).first()).toBeVisible();
@@ -43,14 +43,20 @@ test('weather loaded, and then saved for days', async ({ app, capture }) => {
 });
 
 test('weather with extremes and missing days', async ({ app, capture }) => {
-  const weather = buildWeather({
-    [-3]: null,
-    [-2]: { tMin: -14, tMax: -11, precipMm: 12.4, windDirDeg: 10 },
-    0: { tMin: -12.5, tMax: -3, windMs: 12.4, daytimeWindMs: 14.1, precipMm: 0.4 },
-    1: { precipMm: 124.5, windDirDeg: 300 },
-    2: null,
-    4: { tMin: 19, tMax: 34.2, cloudCoverPercent: 0, windDirDeg: 90 },
-  });
+  // The sample wheat recommendation has a top dressing that is due in February.
+  const now = moment('2027-02-08T09:30Z');
+  await app.page.clock.setSystemTime(now.toDate());
+  const weather = buildWeather(
+    {
+      [-3]: null,
+      [-2]: { tMin: -14, tMax: -11, precipMm: 12.4, windDirDeg: 10 },
+      0: { tMin: -12.5, tMax: -3, windMs: 12.4, daytimeWindMs: 14.1, precipMm: 0.4 },
+      1: { precipMm: 124.5, windDirDeg: 300 },
+      2: null,
+      4: { tMin: 19, tMax: 34.2, cloudCoverPercent: 0, windDirDeg: 90 },
+    },
+    now,
+  );
   await app.mockResponse('/weather', weather);
   await app.browseAsGuest({ placeName: 'São Bartolomeu de Messines' });
   await app.open();
@@ -59,6 +65,11 @@ test('weather with extremes and missing days', async ({ app, capture }) => {
   await capture('weather-extremes');
   await scrollToDay(app, 0);
   await capture('weather-extremes-days');
+
+  await app.open('/crops/wheat');
+  const rowCaution = app.page.getByText(app.t('weather.avoid.spreading')).first();
+  await rowCaution.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  await capture('weather-row-caution');
 });
 
 for (const [state, interceptRequests] of [

@@ -1,17 +1,18 @@
 import fc from 'fast-check';
 
-import { buildDisorder } from '@/test/factories/catalogue';
-
 import {
   EMPTY_FILTER,
   filterDisorders,
   listFilterRemovals,
   ORGANS,
+  sortSymptomsByFrequency,
   SYMPTOMS,
   toggleOrgan,
   toggleSymptom,
   type DisorderFilter,
 } from './identifier';
+
+import { buildDisorder } from '@/test/factories/catalogue';
 
 const disorders = [
   buildDisorder({
@@ -66,6 +67,11 @@ describe('filterDisorders', () => {
     });
     fc.assert(property, { seed: 1 });
   });
+});
+
+test('sortSymptomsByFrequency puts the symptoms that occur first', () => {
+  const symptoms = sortSymptomsByFrequency([buildDisorder({ symptoms: ['reddening'] })]);
+  expect(symptoms.slice(0, 2)).toEqual(['reddening', 'yellowing']);
 });
 
 test('choosing an organ replaces the previous one', () => {

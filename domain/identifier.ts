@@ -57,6 +57,12 @@ export function filterDisorders<Disorder extends Signs>(
   return { matches: [...primaryMatches, ...secondaryMatches], organCounts, symptomCounts };
 }
 
+/** Every symptom, from the most to the least common among `disorders`. */
+export function sortSymptomsByFrequency(disorders: readonly Signs[]): Symptom[] {
+  const { symptomCounts } = filterDisorders(disorders, EMPTY_FILTER);
+  return [...SYMPTOMS].sort((first, second) => symptomCounts[second] - symptomCounts[first]);
+}
+
 export function isFilterEmpty({ organ, symptoms }: DisorderFilter): boolean {
   return organ === null && symptoms.length === 0;
 }

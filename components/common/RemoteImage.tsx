@@ -10,7 +10,9 @@ import { selectIsOnline } from '@/store/network/networkSlice';
 import { Icon } from './Icon';
 
 interface RemoteImageProps
-  extends Pick<ViewProps, 'className' | 'style'>, Pick<ImageProps, 'allowDownscaling' | 'onLoad'> {
+  extends
+    Pick<ViewProps, 'className' | 'style'>,
+    Pick<ImageProps, 'allowDownscaling' | 'blurRadius' | 'onLoad'> {
   /** A catalogue URL or a local URI. */
   url: string | null | undefined;
   /** A smaller version, shown while `url` loads and whenever it cannot. */

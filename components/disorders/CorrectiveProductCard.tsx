@@ -2,19 +2,18 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
+import { Icon } from '../common/Icon';
+import { Text } from '../common/Text';
+import { ProductPack } from '../products/ProductPack';
+
 import { formatComposition } from '@/domain/productGrade';
 import { useLanguage } from '@/i18n/useLanguage';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import type { ProductResponse } from '@/store/api/generated/publicApi';
 
-import { Icon } from '../common/Icon';
-import { Text } from '../common/Text';
-import { ProductPack } from '../products/ProductPack';
-
 export function CorrectiveProductCard({ product }: { product: ProductResponse }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const title = t('disorders.detail.correctiveProduct');
   const summary = [
     t(`products.methods.${product.applicationMethod}`),
     formatComposition(product.composition, useLanguage()),
@@ -22,7 +21,6 @@ export function CorrectiveProductCard({ product }: { product: ProductResponse })
   return (
     <Pressable
       role="button"
-      aria-label={`${title}, ${product.name}`}
       onPress={() => navigation.push('ProductDetail', { productId: product.id })}
       className="flex-row items-center gap-3 rounded-card bg-primary-tint p-3 active:opacity-70"
     >
@@ -31,7 +29,7 @@ export function CorrectiveProductCard({ product }: { product: ProductResponse })
       </View>
       <View className="flex-1">
         <Text variant="caption" weight="bold" color="primary-strong">
-          {title}
+          {t('disorders.detail.correctiveProduct')}
         </Text>
         <Text variant="label">{product.name}</Text>
         <Text variant="caption" color="secondary" numberOfLines={2}>

@@ -2,9 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useAppNavigation } from '@/navigation/useAppNavigation';
-import { useListDisordersQuery, type DisorderResponse } from '@/store/api/generated/publicApi';
-
 import { Button } from '../common/Button';
 import { QueryView } from '../common/QueryView';
 import { Section } from '../common/Section';
@@ -12,6 +9,9 @@ import { Section } from '../common/Section';
 import { DisorderCard } from './DisorderCard';
 import { NoDisordersState } from './NoDisordersState';
 import { useGridColumnCount } from './useGridColumnCount';
+
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { useListDisordersQuery, type DisorderResponse } from '@/store/api/generated/publicApi';
 
 const KINDS = ['deficiency', 'toxicity'] as const;
 
@@ -49,7 +49,7 @@ export function CropDisorders({ cropId }: { cropId: string }): ReactElement {
         disorders.length === 0 ? (
           <NoDisordersState cropId={cropId} />
         ) : (
-          <View className="gap-2 px-gutter">
+          <View className="gap-2 px-gutter pt-2">
             <Button
               label={t('disorders.identifyBySymptom')}
               icon="eye-outline"

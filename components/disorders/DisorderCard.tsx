@@ -1,28 +1,22 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import type { DisorderResponse } from '@/store/api/generated/publicApi';
-
 import { Card } from '../common/Card';
 import { useIsNarrow } from '../common/useIsNarrow';
 
 import { DisorderLabel } from './DisorderLabel';
 import { DisorderThumbnail } from './DisorderThumbnail';
-import { useDisorderName } from './useDisorderName';
 import { useOpenDisorder } from './useOpenDisorder';
+
+import type { DisorderResponse } from '@/store/api/generated/publicApi';
 
 /** A grid cell that opens Disorder Detail. */
 export function DisorderCard({ disorder }: { disorder: DisorderResponse }): ReactElement {
-  const getDisorderName = useDisorderName();
   const openDisorder = useOpenDisorder();
   const isNarrow = useIsNarrow();
   return (
     <View className="grow p-1.5">
-      <Card
-        label={getDisorderName(disorder)}
-        onPress={() => openDisorder(disorder)}
-        className="grow"
-      >
+      <Card onPress={() => openDisorder(disorder)} className="grow">
         <DisorderThumbnail
           disorder={disorder}
           pictogramSize={84}

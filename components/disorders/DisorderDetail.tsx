@@ -1,11 +1,6 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, ScrollView, View } from 'react-native';
-
-import { listSimilarDisorders } from '@/domain/disorders';
-import { useLocalize } from '@/i18n/useLanguage';
-import { useAppNavigation } from '@/navigation/useAppNavigation';
-import type { DisorderResponse } from '@/store/api/generated/publicApi';
 
 import { Section } from '../common/Section';
 import { Text } from '../common/Text';
@@ -16,9 +11,19 @@ import { Correction } from './Correction';
 import { DisorderGallery } from './DisorderGallery';
 import { DisorderHeading } from './DisorderHeading';
 import { DisorderNote } from './DisorderNote';
+import { DisorderTopBar } from './DisorderTopBar';
 import { LeafAnalysisCard } from './LeafAnalysisCard';
 import { SimilarDisorderRow } from './SimilarDisorderRow';
 import { useAskRepresentative } from './useAskRepresentative';
+import { useDisorderName } from './useDisorderName';
+
+/** The scroll offset past which the top bar is opaque, before any text passes under it. */
+const OPAQUE_BAR_OFFSET = 140;
+
+import { listSimilarDisorders } from '@/domain/disorders';
+import { useLocalize } from '@/i18n/useLanguage';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import type { DisorderResponse } from '@/store/api/generated/publicApi';
 
 interface DisorderDetailProps {
   disorder: DisorderResponse;
@@ -34,6 +39,8 @@ export function DisorderDetail({
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const localize = useLocalize();
+  const name = useDisorderName()(disorder);
+  const [isScrolled, setIsScrolled] = useState(false);
   const pullToRefresh = usePullToRefresh(onRefresh);
   const { id: disorderId, cropId } = disorder;
   const askRepresentative = useAskRepresentative(cropId);
@@ -43,15 +50,20 @@ export function DisorderDetail({
     navigation.push('Compare', { cropId, disorderId, otherDisorderId: other?.id });
 
   return (
-    <>
+    <View className="flex-1">
+      <DisorderTopBar
+        title={isScrolled ? name : undefined}
+        onCompare={() => openComparison(similarDisorders[0])}
+      />
       <ScrollView
+        scrollEventThrottle={32}
+        onScroll={({ nativeEvent }) =>
+          setIsScrolled(nativeEvent.contentOffset.y > OPAQUE_BAR_OFFSET)
+        }
         contentContainerClassName="grow"
         refreshControl={<RefreshControl {...pullToRefresh} />}
       >
-        <DisorderGallery
-          disorder={disorder}
-          onCompare={() => openComparison(similarDisorders[0])}
-        />
+        <DisorderGallery disorder={disorder} />
         <View className="grow gap-4 rounded-t-sheet bg-white p-gutter">
           <View className="gap-3">
             <DisorderHeading disorder={disorder} />
@@ -83,6 +95,6 @@ export function DisorderDetail({
         </View>
       </ScrollView>
       <AskRepresentativeBar onPress={() => askRepresentative({ suspects: [disorder] })} />
-    </>
+    </View>
   );
 }

@@ -3,13 +3,6 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { filterDisorders, type DisorderFilter } from '@/domain/identifier';
-import { useAppNavigation } from '@/navigation/useAppNavigation';
-import type { DisorderResponse } from '@/store/api/generated/publicApi';
-import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { filterChanged, selectDisorderFilter } from '@/store/identifier/identifierSlice';
-import { sizes } from '@/theme';
-
 import { Button } from '../common/Button';
 import { SectionHeader } from '../common/Section';
 import { useBottomPadding } from '../common/useBottomPadding';
@@ -22,6 +15,13 @@ import { LeafAnalysisCard } from './LeafAnalysisCard';
 import { NoMatchesState } from './NoMatchesState';
 import { useAskRepresentative } from './useAskRepresentative';
 import { useGridColumnCount } from './useGridColumnCount';
+
+import { filterDisorders, sortSymptomsByFrequency, type DisorderFilter } from '@/domain/identifier';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import type { DisorderResponse } from '@/store/api/generated/publicApi';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { filterChanged, selectDisorderFilter } from '@/store/identifier/identifierSlice';
+import { sizes } from '@/theme';
 
 /** The padding that each DisorderCard has around it. */
 const CELL_PADDING = 6;
@@ -44,6 +44,7 @@ export function DisorderFinder({
   const askRepresentative = useAskRepresentative(cropId);
   const filter = useAppSelector((state) => selectDisorderFilter(state, cropId));
   const result = useMemo(() => filterDisorders(disorders, filter), [disorders, filter]);
+  const symptoms = useMemo(() => sortSymptomsByFrequency(disorders), [disorders]);
   const [firstMatch, secondMatch] = result.matches;
 
   const setFilter = (newFilter: DisorderFilter): void => void dispatch(filterChanged(newFilter));
@@ -65,7 +66,7 @@ export function DisorderFinder({
       {...usePullToRefresh(onRefresh)}
       ListHeaderComponent={
         <View className="px-1.5">
-          <FilterPanel filter={filter} result={result} onChange={setFilter} />
+          <FilterPanel symptoms={symptoms} filter={filter} result={result} onChange={setFilter} />
           {firstMatch ? (
             <View aria-live="polite" className="-mb-1.5">
               <SectionHeader

@@ -2,11 +2,6 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
-import { useLocalize } from '@/i18n/useLanguage';
-import type { DisorderResponse } from '@/store/api/generated/publicApi';
-
-import { BackButton } from '../common/BackButton';
-import { IconButton } from '../common/IconButton';
 import { Text } from '../common/Text';
 import { ImageGallery } from '../media/ImageGallery';
 
@@ -14,16 +9,13 @@ import { FullScreenButton } from './FullScreenButton';
 import { MissingImage } from './MissingImage';
 import { useGalleryImages } from './useGalleryImages';
 
+import { useLocalize } from '@/i18n/useLanguage';
+import type { DisorderResponse } from '@/store/api/generated/publicApi';
+
 const MAX_HEIGHT_RATIO = 0.44;
 const EMPTY_HEIGHT = 200;
 
-interface DisorderGalleryProps {
-  disorder: DisorderResponse;
-  onCompare: () => void;
-}
-
-/** The top of Disorder Detail: the images, with the screen's buttons over them. */
-export function DisorderGallery({ disorder, onCompare }: DisorderGalleryProps): ReactElement {
+export function DisorderGallery({ disorder }: { disorder: DisorderResponse }): ReactElement {
   const { t } = useTranslation();
   const localize = useLocalize();
   const { width, height } = useWindowDimensions();
@@ -39,17 +31,6 @@ export function DisorderGallery({ disorder, onCompare }: DisorderGalleryProps): 
 
   return (
     <View>
-      <View className="absolute left-gutter top-2 z-10">
-        <BackButton surface="white" />
-      </View>
-      <View className="absolute right-gutter top-2 z-10">
-        <IconButton
-          icon="swap-horizontal"
-          label={t('disorders.compare.title')}
-          surface="white"
-          onPress={onCompare}
-        />
-      </View>
       <View style={{ height: image ? Math.min(width, height * MAX_HEIGHT_RATIO) : EMPTY_HEIGHT }}>
         {image ? (
           <>

@@ -2,32 +2,39 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
-import {
-  ORGANS,
-  SYMPTOMS,
-  toggleOrgan,
-  toggleSymptom,
-  type DisorderFilter,
-  type FilterResult,
-} from '@/domain/identifier';
-
 import { Chip } from '../common/Chip';
 
 import { FieldLabel } from './FieldLabel';
 import { OrganOption } from './OrganOption';
 import { useGridColumnCount } from './useGridColumnCount';
 
+import {
+  ORGANS,
+  toggleOrgan,
+  toggleSymptom,
+  type DisorderFilter,
+  type FilterResult,
+} from '@/domain/identifier';
+import type { Symptom } from '@/store/api/generated/publicApi';
+
 interface FilterPanelProps {
+  /** In display order, which must not depend on `filter`. */
+  symptoms: Symptom[];
   filter: DisorderFilter;
   result: FilterResult<unknown>;
   onChange: (filter: DisorderFilter) => void;
 }
 
-export function FilterPanel({ filter, result, onChange }: FilterPanelProps): ReactElement {
+export function FilterPanel({
+  symptoms,
+  filter,
+  result,
+  onChange,
+}: FilterPanelProps): ReactElement {
   const { t } = useTranslation();
   const isWide = useGridColumnCount() > 2;
 
-  const chips = SYMPTOMS.map((symptom) => {
+  const chips = symptoms.map((symptom) => {
     const isSelected = filter.symptoms.includes(symptom);
     return (
       <Chip

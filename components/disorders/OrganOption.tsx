@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
-import type { Organ } from '@/store/api/generated/publicApi';
-
 import { Text } from '../common/Text';
 
 import { OrganPictogram } from './OrganPictogram';
+
+import type { Organ } from '@/store/api/generated/publicApi';
 
 interface OrganOptionProps {
   organ: Organ;
@@ -32,13 +32,6 @@ export function OrganOption({ organ, count, isSelected, onPress }: OrganOptionPr
         <View className={count === 0 && !isSelected ? 'opacity-40' : 'opacity-100'}>
           <OrganPictogram organ={organ} size={42} />
         </View>
-        <View
-          className={`absolute -right-2 -top-1 min-h-6 min-w-6 items-center justify-center rounded-full border-2 border-white px-1 ${isSelected ? 'bg-primary' : 'bg-border'}`}
-        >
-          <Text variant="small" weight="bold" color={isSelected ? 'white' : 'secondary'}>
-            {count}
-          </Text>
-        </View>
       </View>
       <Text
         variant="caption"
@@ -48,6 +41,13 @@ export function OrganOption({ organ, count, isSelected, onPress }: OrganOptionPr
       >
         {label}
       </Text>
+      <View
+        className={`absolute -top-1 left-1/2 ml-3 min-h-6 min-w-6 items-center justify-center rounded-full border-2 border-white px-1 ${isSelected ? 'bg-primary' : 'bg-border'}`}
+      >
+        <Text variant="small" weight="bold" color={isSelected ? 'white' : 'secondary'}>
+          {count}
+        </Text>
+      </View>
     </Pressable>
   );
 }

@@ -2,8 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
 
-import type { DisorderResponse } from '@/store/api/generated/publicApi';
-
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
@@ -13,6 +11,8 @@ import { DisorderLabel } from './DisorderLabel';
 import { DisorderThumbnail } from './DisorderThumbnail';
 import { useDisorderName } from './useDisorderName';
 import { useOpenDisorder } from './useOpenDisorder';
+
+import type { DisorderResponse } from '@/store/api/generated/publicApi';
 
 interface SimilarDisorderRowProps {
   disorder: DisorderResponse;
@@ -28,7 +28,7 @@ export function SimilarDisorderRow({ disorder, onCompare }: SimilarDisorderRowPr
     <Card className="flex-row items-center gap-2 p-2">
       <Pressable
         role="button"
-        aria-label={name}
+
         onPress={() => openDisorder(disorder)}
         className="flex-1 flex-row items-center gap-3 active:opacity-60"
       >

@@ -1,5 +1,4 @@
 import { useWindowDimensions } from 'react-native';
-
 import { clamp } from 'react-native-reanimated';
 
 const MIN_COLUMN_WIDTH = 186;

@@ -6,6 +6,7 @@ import { ArtDisc } from '../common/Art';
 import { Button } from '../common/Button';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
+import { useIsNarrow } from '../common/useIsNarrow';
 
 const BENEFITS = [
   { key: 'compare', icon: 'swap-horizontal' },
@@ -24,10 +25,11 @@ export function CameraPermissionPrompt({
   onCancel,
 }: CameraPermissionPromptProps): ReactElement {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
   return (
     <ScrollView contentContainerClassName="w-full max-w-form grow self-center px-gutter pb-4 pt-6">
       <View className="grow items-center justify-center gap-3 pb-5">
-        <ArtDisc name="identifier" size={112} />
+        {!isNarrow && <ArtDisc name="identifier" size={112} />}
         <Text role="heading" variant="title" color="white" className="my-2 text-center">
           {t('media.permission.title')}
         </Text>

@@ -23,7 +23,7 @@ interface ImageGalleryProps {
   index: number;
   onIndexChange: (index: number) => void;
   testID: string;
-  hasZoomButton?: boolean;
+  isFullScreen?: boolean;
 }
 
 /** Fills its parent. It pages by swipe or by button, and only while the image is not zoomed. */
@@ -32,7 +32,7 @@ export function ImageGallery({
   index,
   onIndexChange,
   testID,
-  hasZoomButton = false,
+  isFullScreen = false,
 }: ImageGalleryProps): ReactElement {
   const { t } = useTranslation();
   const [isZoomed, setIsZoomed] = useState(false);
@@ -96,7 +96,7 @@ export function ImageGallery({
                     image={image}
                     label={image.caption || t('media.image')}
                     testID={`${testID}-${imageIndex}`}
-                    hasZoomButton={hasZoomButton && imageIndex === index}
+                    isFullScreen={isFullScreen && imageIndex === index}
                     onZoomChange={setIsZoomed}
                   />
                 )}

@@ -34,7 +34,7 @@ function OpenImageViewer({ images, initialIndex = 0, onClose }: ImageViewerProps
         index={index}
         onIndexChange={setIndex}
         testID="viewer"
-        hasZoomButton
+        isFullScreen
       />
       <View className="min-h-[60px] justify-center px-gutter py-3">
         <Text variant="caption" color="on-inverse" className="text-center">

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -19,8 +19,8 @@ interface ZoomableImageProps {
   image: GalleryImage;
   label: string;
   testID: string;
-  /** Adds a button that zooms without a gesture. */
-  hasZoomButton?: boolean;
+  /** Adds a button that zooms without a gesture, and omits the blurred backdrop. */
+  isFullScreen?: boolean;
   onZoomChange?: (isZoomed: boolean) => void;
 }
 
@@ -29,13 +29,23 @@ export function ZoomableImage({
   image,
   label,
   testID,
-  hasZoomButton = false,
+  isFullScreen = false,
   onZoomChange,
 }: ZoomableImageProps): ReactElement {
   const { t } = useTranslation();
   const zoom = useZoom(testID, onZoomChange);
+  const [isSquare, setIsSquare] = useState(true);
   return (
     <View className="flex-1 overflow-hidden">
+      {/* Inline frames are nearly square, so any other shape leaves bars to fill. */}
+      {!isFullScreen && !isSquare && (
+        <RemoteImage
+          url={image.thumbUrl ?? image.url}
+          blurRadius={24}
+          placeholder={null}
+          className="absolute -inset-6 opacity-70"
+        />
+      )}
       <GestureDetector gesture={zoom.gesture} touchAction={zoom.isZoomed ? 'none' : 'pan-y'}>
         <View
           accessible
@@ -51,13 +61,16 @@ export function ZoomableImage({
               thumbUrl={image.thumbUrl}
               contentFit="contain"
               allowDownscaling={false}
-              onLoad={({ source }) => zoom.measureImage(source)}
+              onLoad={({ source }) => {
+                zoom.measureImage(source);
+                setIsSquare(source.width === source.height);
+              }}
               className="flex-1"
             />
           </Animated.View>
         </View>
       </GestureDetector>
-      {hasZoomButton && (
+      {isFullScreen && (
         <View className="absolute bottom-3 right-3">
           <IconButton
             icon={zoom.isZoomed ? 'remove' : 'add'}

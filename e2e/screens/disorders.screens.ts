@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 
-import { buildDisorder } from '@/test/factories/catalogue';
-
 import { expect, test } from '../support/fixtures';
+
+import { buildDisorder } from '@/test/factories/catalogue';
 
 const MAGNESIUM_PATH = '/crops/grapevine/disorders/grapevine-mg-deficiency';
 const PHOTO_PATH = 'dev/catalogue/images/disorders/grapevine-mg-deficiency-early.webp';
@@ -11,7 +11,7 @@ test.use({
   launchOptions: ({ launchOptions }, provide) =>
     provide({
       ...launchOptions,
-      args: ['--use-fake-device-for-media-stream', '--use-fake-ui-for-media-stream'],
+      args: ['--use-fake-device-for-media-stream'],
     }),
 });
 
@@ -50,7 +50,7 @@ test('detail', async ({ app, page, capture }) => {
   await expect(page.getByText(t('disorders.detail.correctiveProduct'))).toBeVisible();
   await capture('disorders-detail');
   await page
-    .getByRole('img', { name: /Magn/ })
+    .getByRole('img', { name: /magn/i })
     .dblclick({ position: { x: 110, y: 120 }, delay: 30 });
   await expect(page.getByRole('button', { name: t('media.nextImage') })).toBeHidden();
   await capture('disorders-detail-zoomed');
@@ -70,7 +70,7 @@ test('compare', async ({ app, page, capture }) => {
   await app.open(MAGNESIUM_PATH);
   await app.press(t('disorders.compare.title'));
   await capture('disorders-compare');
-  await app.press(t('disorders.compare.change', { name: '' }));
+  await app.press(/^Magn\S+ (Deficiency|Carence)$/);
   await capture('disorders-compare-sheet');
   await app.press(t('common.close'));
   await app.press(t('disorders.compare.myPhoto'), 'tab');
@@ -84,9 +84,18 @@ test('compare', async ({ app, page, capture }) => {
 
   await app.press(t('disorders.compare.retake'));
   await capture('disorders-camera-permission');
+  // Headless Chromium refuses a prompt for a permission that was not granted beforehand.
   await app.press(t('media.permission.continue'));
+  await expect(page.getByText(t('media.denied.camera'))).toBeVisible();
+  await capture('disorders-camera-denied');
+
+  await page.context().grantPermissions(['camera']);
+  await app.press(t('disorders.compare.retake'));
   await expect(page.getByRole('button', { name: t('media.camera.takePhoto') })).toBeEnabled();
   await capture('disorders-camera');
+  await app.press(t('media.camera.takePhoto'));
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(page.getByText(t('media.denied.camera'))).toBeHidden();
 });
 
 test('required fields only', async ({ app, capture }) => {

@@ -20,8 +20,8 @@ async function filterOldYellowLeaves() {
 }
 
 async function openCorrectiveProduct() {
-  await press('Magnesium deficiency');
-  await press('Corrective product, Folia Magnesium');
+  await press(/Magnesium Deficiency$/);
+  await press(/Corrective product Folia Magnesium/);
 }
 
 describe('acceptance check 6: from a symptom to its corrective product', () => {
@@ -32,8 +32,8 @@ describe('acceptance check 6: from a symptom to its corrective product', () => {
 
     await filterOldYellowLeaves();
 
-    expect(screen.getAllByRole('button', { name: /\w deficiency$/ })).toEqual([
-      screen.getByRole('button', { name: 'Magnesium deficiency' }),
+    expect(screen.getAllByRole('button', { name: /Deficiency$/ })).toEqual([
+      screen.getByRole('button', { name: /Magnesium/ }),
     ]);
   });
 

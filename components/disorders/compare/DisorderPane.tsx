@@ -2,8 +2,6 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView } from 'react-native';
 
-import type { DisorderResponse } from '@/store/api/generated/publicApi';
-
 import { Icon } from '../../common/Icon';
 import { RemoteImage } from '../../common/RemoteImage';
 import { ZoomableImage } from '../../media/ZoomableImage';
@@ -14,6 +12,8 @@ import { useDisorderName } from '../useDisorderName';
 import { useGalleryImages } from '../useGalleryImages';
 
 import { PaneFrame } from './PaneFrame';
+
+import type { DisorderResponse } from '@/store/api/generated/publicApi';
 
 interface DisorderPaneProps {
   disorder: DisorderResponse;
@@ -46,7 +46,7 @@ export function DisorderPane({ disorder, onChangePress }: DisorderPaneProps): Re
       header={
         <Pressable
           role="button"
-          aria-label={t('disorders.compare.change', { name })}
+          accessibilityHint={t('disorders.compare.choose')}
           onPress={onChangePress}
           className="grow flex-row items-center gap-1 rounded-tile border border-outline py-1.5 pl-3 pr-2 active:opacity-60"
         >

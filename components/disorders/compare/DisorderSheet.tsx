@@ -2,13 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
-import type { DisorderResponse } from '@/store/api/generated/publicApi';
-
 import { Icon } from '../../common/Icon';
 import { Sheet } from '../../common/Sheet';
 import { DisorderLabel } from '../DisorderLabel';
 import { DisorderThumbnail } from '../DisorderThumbnail';
-import { useDisorderName } from '../useDisorderName';
+
+import type { DisorderResponse } from '@/store/api/generated/publicApi';
 
 interface DisorderSheetProps {
   disorders: DisorderResponse[];
@@ -25,7 +24,6 @@ export function DisorderSheet({
   onClose,
 }: DisorderSheetProps): ReactElement {
   const { t } = useTranslation();
-  const getDisorderName = useDisorderName();
   const title = t('disorders.compare.choose');
   return (
     <Sheet title={title} isVisible={selectedId !== undefined} onClose={onClose}>
@@ -36,7 +34,7 @@ export function DisorderSheet({
             <Pressable
               key={disorder.id}
               role="radio"
-              aria-label={getDisorderName(disorder)}
+
               aria-checked={isSelected}
               onPress={() => onChoose(disorder.id)}
               className={`flex-row items-center gap-3 rounded-card py-2 pl-2 pr-4 active:opacity-60 ${isSelected ? 'bg-primary-tint' : 'bg-white'}`}

@@ -19,6 +19,12 @@ jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID 
 jest.mock('expo-video', () => require('./fakes/fakeVideo'));
 
 jest.mock('react-native-webview', () => ({ WebView: require('./fakes/FakeWebView').FakeWebView }));
+// On Android the picker requires its native modules at import.
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: require('react-native').View,
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
 
 setUpTests();
 configure({ asyncUtilTimeout: 3000 });

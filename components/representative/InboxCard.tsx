@@ -31,6 +31,9 @@ function InboxSummary(): ReactElement {
     >
       <View className="h-[52px] w-[52px] items-center justify-center rounded-full bg-accent">
         <Icon name="chatbubbles" size={26} color="on-gradient" />
+        <View className="absolute -right-1.5 -top-1">
+          <CountBadge count={unreadCount} />
+        </View>
       </View>
       <View className="flex-1">
         <Text variant="heading" color="white">
@@ -47,7 +50,6 @@ function InboxSummary(): ReactElement {
           </Text>
         )}
       </View>
-      <CountBadge count={unreadCount} />
       <Icon name="chevron-forward" size={18} color="on-inverse" />
     </Pressable>
   );

@@ -14,7 +14,7 @@ export function OwnAccountState(): ReactElement {
   return (
     <ScrollBody className="">
       <EmptyState
-        art="services"
+        art="tractor"
         title={t('representative.ownAccount.title')}
         message={t('representative.ownAccount.message')}
       >

@@ -67,12 +67,12 @@ function Hills(): ReactElement {
   return (
     <View aria-hidden className="h-24 overflow-hidden rounded-t-card bg-primary-tint">
       <Svg width="100%" height="100%" viewBox="0 0 350 96" preserveAspectRatio="xMidYMid slice">
-        <Circle cx={288} cy={40} r={22} fill={colors.sun} />
+        <Circle cx={278} cy={40} r={22} fill={colors.sun} />
         <Path d="M0 48C60 24 120 34 190 52S300 68 350 46V96H0Z" fill={colors['accent-soft']} />
         <Path d="M0 80C80 58 220 58 350 78V96H0Z" fill={colors.accent} />
-        <Path d="M38 30v14M64 25v15" stroke={colors.inverse} strokeWidth={2.5} />
-        <Circle cx={38} cy={29} r={6} fill={colors.inverse} />
-        <Circle cx={64} cy={23} r={8} fill={colors.inverse} />
+        <Path d="M56 28v14M82 26v15" stroke={colors.inverse} strokeWidth={2.5} />
+        <Circle cx={56} cy={27} r={6} fill={colors.inverse} />
+        <Circle cx={82} cy={24} r={8} fill={colors.inverse} />
       </Svg>
     </View>
   );

@@ -32,11 +32,12 @@ async function pickDate(date: Date) {
   const event = { nativeEvent: { timestamp: date.getTime(), utcOffset: 0 } };
   if (Platform.OS === 'android') {
     jest
-      .spyOn(DateTimePickerAndroid, 'open')
+      .mocked(DateTimePickerAndroid.open)
       .mockImplementation((props) => props.onValueChange?.(event, date));
   }
   await press(/^Preferred date/);
-  if (Platform.OS === 'ios') await fireEvent(screen.getByTestId('date-picker'), 'change', event);
+  if (Platform.OS === 'ios')
+    await fireEvent(screen.getByTestId('date-picker'), 'valueChange', event, date);
 }
 
 test('a request carries the picked date, the note and the region, and is then listed', async () => {

@@ -12,6 +12,7 @@ import { ConversationRow } from '../ConversationRow';
 import { EmptyInbox } from './EmptyInbox';
 import { GrowerAvatar } from './GrowerAvatar';
 import { useGrowerDescription } from './useGrowerDescription';
+import { useTrimPagesOnUnmount } from './useTrimPagesOnUnmount';
 
 import type { ConversationResponse } from '@/store/api/generated/accountApi';
 import { colors, sizes } from '@/theme';
@@ -26,6 +27,7 @@ export function ConversationList({ conversations, query }: ConversationListProps
   const describeGrower = useGrowerDescription();
   const paddingBottom = useBottomPadding();
   const pullToRefresh = usePullToRefresh(query.refetch);
+  useTrimPagesOnUnmount();
 
   if (conversations.length === 0) return <EmptyInbox view="messages" onRefresh={query.refetch} />;
 

@@ -20,7 +20,7 @@ export function EmptyInbox({
   return (
     <ScrollBody className="" onRefresh={onRefresh}>
       <EmptyState
-        art={view === 'visits' ? 'tractor' : 'services'}
+        art={view === 'visits' ? 'tractor' : 'identifierLeaf'}
         title={t(`representative.inbox.empty.${view}.title`)}
         message={t(`representative.inbox.empty.${view}.message`)}
       >

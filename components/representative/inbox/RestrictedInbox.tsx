@@ -17,7 +17,7 @@ export function RestrictedInbox(): ReactElement {
   return (
     <ScrollBody className="">
       <EmptyState
-        art="services"
+        art="tractor"
         title={t('representative.inbox.restricted.title')}
         message={t('representative.inbox.restricted.message')}
       >

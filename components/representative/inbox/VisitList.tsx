@@ -51,7 +51,7 @@ export function VisitList({ visits, onRefresh }: VisitListProps): ReactElement {
           typeof item === 'string' ? (
             <SectionHeader title={t(`representative.visits.groups.${item}`)} />
           ) : (
-            <View className="pb-3">
+            <View testID="visit" className="pb-3">
               <InboxVisitCard
                 visit={item}
                 details={describeGrower(item).details}

@@ -1,6 +1,11 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView } from 'react-native';
+import {
+  Pressable,
+  ScrollView,
+  type LayoutChangeEvent,
+  type ScrollViewInstance,
+} from 'react-native';
 
 import { Text } from '../../common/Text';
 
@@ -11,6 +16,8 @@ import { getCalendarDateFromToday, toLocalDate } from '@/domain/visitDates';
 import { useFormat } from '@/i18n/useFormat';
 
 const DAY_COUNT = 14;
+/** Leaves the two preceding days in view. */
+const SELECTED_DAY_OFFSET = 148;
 
 /** The next two weeks, each one tap away. It extends over the screen's gutters. */
 export function DayStrip({
@@ -21,9 +28,18 @@ export function DayStrip({
   const { formatDate } = useFormat();
   const formatVisitDate = useVisitDateFormat();
   const dates = Array.from({ length: DAY_COUNT }, (_, index) => getCalendarDateFromToday(index));
+  const scrollView = useRef<ScrollViewInstance>(null);
+
+  function scrollToDay({ nativeEvent }: LayoutChangeEvent): void {
+    scrollView.current?.scrollTo({
+      x: Math.max(0, nativeEvent.layout.x - SELECTED_DAY_OFFSET),
+      animated: false,
+    });
+  }
 
   return (
     <ScrollView
+      ref={scrollView}
       horizontal
       role="radiogroup"
       aria-label={t('representative.request.nextDays')}
@@ -41,6 +57,7 @@ export function DayStrip({
             aria-label={formatVisitDate(date)}
             aria-checked={isSelected}
             onPress={() => onChange(date)}
+            onLayout={isSelected ? scrollToDay : undefined}
             className={`min-w-14 items-center rounded-card px-2 py-3 active:opacity-70 ${isSelected ? 'bg-inverse' : 'bg-input'}`}
           >
             <Text

@@ -56,7 +56,7 @@ function GrowerVisitCard({
     <VisitCard
       visit={visit}
       title={visit.representative?.name ?? t('representative.team')}
-      subtitle={visit.status === 'open' ? t('representative.visits.awaiting') : undefined}
+      subtitle={t(`representative.visits.progress.${visit.status}`)}
     >
       {getVisitGroupName(visit) !== 'finished' && (
         <Button

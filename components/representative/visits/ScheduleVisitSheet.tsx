@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { Avatar } from '../../common/Avatar';
 import { Button } from '../../common/Button';
+import { Card } from '../../common/Card';
 import { Notice } from '../../common/Notice';
 import { Sheet } from '../../common/Sheet';
 import { SummaryRow } from '../ContactSummary';
+import { GrowerAvatar } from '../inbox/GrowerAvatar';
 
 import { VisitDateField } from './VisitDateField';
 import { useVisitErrors } from './useVisitErrors';
@@ -34,15 +34,15 @@ export function ScheduleVisitSheet({ visit, onClose }: ScheduleVisitSheetProps):
 
   return (
     <Sheet isVisible title={t('representative.visits.scheduled.title')} onClose={onClose}>
-      <View className="flex-row rounded-card bg-primary-tint p-3.5">
+      <Card className="flex-row p-3.5">
         <SummaryRow
-          avatar={<Avatar name={visit.grower.name} hue="purple" size={52} />}
+          avatar={<GrowerAvatar name={visit.grower.name} />}
           caption={t('representative.visits.requestedFor', {
-            date: formatDate(toLocalDate(visit.preferredDate)),
+            date: formatDate(toLocalDate(visit.preferredDate), 'D MMM'),
           })}
           name={visit.grower.name}
         />
-      </View>
+      </Card>
       <VisitDateField
         label={t('representative.visits.scheduled.date')}
         value={scheduledDate}

@@ -1,8 +1,8 @@
-import type { ApplicationMethod, ProductResponse } from '@/store/api/generated/publicApi';
-
 import { getElementSymbol, PRIMARY_NUTRIENTS } from './nutrients';
 import { formatGrade, getNutrientPercent } from './productGrade';
 import { normalizeText, sortByText } from './textSearch';
+
+import type { ApplicationMethod, ProductResponse } from '@/store/api/generated/publicApi';
 
 export const APPLICATION_METHODS: readonly ApplicationMethod[] = [
   'soil',

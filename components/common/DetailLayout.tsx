@@ -14,7 +14,7 @@ interface DetailLayoutProps {
   /** Shown between the buttons once the header has scrolled under them. */
   title: string;
   tint: string;
-  actions: ReactNode;
+  renderActions: (isCollapsed: boolean) => ReactNode;
   header: ReactNode;
   onRefresh: () => unknown;
   children: ReactNode;
@@ -24,7 +24,7 @@ interface DetailLayoutProps {
 export function DetailLayout({
   title,
   tint,
-  actions,
+  renderActions,
   header,
   onRefresh,
   children,
@@ -52,7 +52,7 @@ export function DetailLayout({
               </Text>
             )}
           </View>
-          {actions}
+          {renderActions(isCollapsed)}
         </View>
         <ScrollBody
           className="bg-white"

@@ -2,16 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useLocalize } from '@/i18n/useLanguage';
-import type { ScreenProps } from '@/navigation/routes';
-import {
-  useListCropsQuery,
-  useListDisordersQuery,
-  useListProductsQuery,
-  type IrrigationMode,
-} from '@/store/api/generated/publicApi';
-import { combineQueries } from '@/store/api/queries';
-
 import { DetailLayout } from '../common/DetailLayout';
 import { MissingRecordScreen } from '../common/MissingRecordScreen';
 import { QueryView } from '../common/QueryView';
@@ -26,6 +16,16 @@ import { useRegionRecommendations } from '../recommendations/useRegionRecommenda
 
 import { CropHeader } from './CropHeader';
 import { getCropTint } from './getCropTint';
+
+import { useLocalize } from '@/i18n/useLanguage';
+import type { ScreenProps } from '@/navigation/routes';
+import {
+  useListCropsQuery,
+  useListDisordersQuery,
+  useListProductsQuery,
+  type IrrigationMode,
+} from '@/store/api/generated/publicApi';
+import { combineQueries } from '@/store/api/queries';
 
 const TABS = ['recommendation', 'nutrients', 'disorders'] as const;
 
@@ -57,11 +57,11 @@ export function CropDetailScreen({ route, navigation }: ScreenProps<'CropDetail'
     <DetailLayout
       title={name}
       tint={getCropTint(crop)}
-      actions={<FavouriteButton kind="crop" id={cropId} name={name} />}
+      renderActions={() => <FavouriteButton kind="crop" id={cropId} name={name} />}
       header={<CropHeader crop={crop} />}
       onRefresh={refetch}
     >
-      <View className="px-gutter pb-1.5 pt-3">
+      <View className="px-gutter py-3">
         <SegmentedControl
           options={TABS.map((value) => ({ value, label: t(`crops.tabs.${value}`) }))}
           value={tab}

@@ -3,12 +3,6 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { createTextSearch, sortByText } from '@/domain/textSearch';
-import { useLocalize } from '@/i18n/useLanguage';
-import { useAppNavigation } from '@/navigation/useAppNavigation';
-import { useListCropsQuery, type CropResponse } from '@/store/api/generated/publicApi';
-import { sizes } from '@/theme';
-
 import { CatalogueEmptyState } from '../common/CatalogueEmptyState';
 import { QueryView } from '../common/QueryView';
 import { Screen } from '../common/Screen';
@@ -18,6 +12,13 @@ import { useBottomPadding } from '../common/useBottomPadding';
 import { usePullToRefresh } from '../common/usePullToRefresh';
 
 import { CropTile } from './CropTile';
+import { useSortedCrops } from './useSortedCrops';
+
+import { createTextSearch } from '@/domain/textSearch';
+import { useLocalize } from '@/i18n/useLanguage';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { useListCropsQuery } from '@/store/api/generated/publicApi';
+import { sizes } from '@/theme';
 
 const COLUMN_COUNT = 3;
 const TILE_MARGIN = 5;
@@ -31,10 +32,11 @@ export function CropsScreen(): ReactElement {
   const pullToRefresh = usePullToRefresh(query.refetch);
   const paddingBottom = useBottomPadding();
 
-  const searchCrops = useMemo(() => {
-    const getName = (crop: CropResponse): string => localize(crop.name);
-    return createTextSearch(sortByText(query.currentData ?? [], getName), getName);
-  }, [query.currentData, localize]);
+  const sortedCrops = useSortedCrops();
+  const searchCrops = useMemo(
+    () => createTextSearch(sortedCrops, (crop) => localize(crop.name)),
+    [sortedCrops, localize],
+  );
   const matches = useMemo(() => searchCrops(search.query), [searchCrops, search.query]);
 
   return (

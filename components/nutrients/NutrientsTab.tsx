@@ -1,13 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { calculateSupply, splitConditionalRows } from '@/domain/fieldPlan';
-import {
-  useListProductsQuery,
-  type CropResponse,
-  type RecommendationResponse,
-} from '@/store/api/generated/publicApi';
-
 import { EmptyState } from '../common/EmptyState';
 import { Notice } from '../common/Notice';
 import { Text } from '../common/Text';
@@ -20,6 +13,13 @@ import { usePlanRows } from '../recommendations/usePlanRows';
 
 import { AnalysisLink } from './AnalysisLink';
 import { ExtractionRow } from './ExtractionRow';
+
+import { calculateSupply, splitConditionalRows } from '@/domain/fieldPlan';
+import {
+  useListProductsQuery,
+  type CropResponse,
+  type RecommendationResponse,
+} from '@/store/api/generated/publicApi';
 
 interface NutrientsTabProps {
   crop: CropResponse;
@@ -62,7 +62,7 @@ export function NutrientsTab({ crop, recommendation }: NutrientsTabProps): React
   ]);
 
   return (
-    <View className="gap-4 px-gutter pt-1.5">
+    <View className="gap-4 px-gutter">
       {hasExtraction && (
         <NumberField
           kind="yield"

@@ -1,11 +1,27 @@
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { DetailLayout } from '../common/DetailLayout';
+import { MissingRecordScreen } from '../common/MissingRecordScreen';
+import { RetryBanner } from '../common/RetryBanner';
+import { Text } from '../common/Text';
+import { useSortedCrops } from '../crops/useSortedCrops';
+import { FavouriteButton } from '../favourites/FavouriteButton';
+
+import { AdvantagesSection } from './AdvantagesSection';
+import { CharacteristicsSection } from './CharacteristicsSection';
+import { CompositionSection } from './CompositionSection';
+import { CorrectedDisordersSection } from './CorrectedDisordersSection';
+import { DocumentsSection } from './DocumentsSection';
+import { ProductHeader } from './ProductHeader';
+import { SafetySheetButton } from './SafetySheetButton';
+import { SuitedCropsSection } from './SuitedCropsSection';
+import { UsageSection } from './UsageSection';
+import { getProductHue } from './getProductHue';
+
 import { listProductDocuments } from '@/domain/productDocuments';
-import { sortByText } from '@/domain/textSearch';
 import { useFormat } from '@/i18n/useFormat';
-import { useLocalize } from '@/i18n/useLanguage';
 import type { ScreenProps } from '@/navigation/routes';
 import {
   useListCropsQuery,
@@ -15,26 +31,8 @@ import {
 import { combineQueries } from '@/store/api/queries';
 import { getTintColor } from '@/theme';
 
-import { DetailLayout } from '../common/DetailLayout';
-import { MissingRecordScreen } from '../common/MissingRecordScreen';
-import { RetryBanner } from '../common/RetryBanner';
-import { Text } from '../common/Text';
-import { FavouriteButton } from '../favourites/FavouriteButton';
-
-import { AdvantagesSection } from './AdvantagesSection';
-import { CharacteristicsSection } from './CharacteristicsSection';
-import { CompositionSection } from './CompositionSection';
-import { CorrectedDisordersSection } from './CorrectedDisordersSection';
-import { DocumentsSection } from './DocumentsSection';
-import { getProductHue } from './getProductHue';
-import { ProductHeader } from './ProductHeader';
-import { SafetySheetButton } from './SafetySheetButton';
-import { SuitedCropsSection } from './SuitedCropsSection';
-import { UsageSection } from './UsageSection';
-
 export function ProductDetailScreen({ route }: ScreenProps<'ProductDetail'>): ReactElement {
   const { t } = useTranslation();
-  const localize = useLocalize();
   const { formatDate } = useFormat();
   const queries = {
     products: useListProductsQuery(),
@@ -42,11 +40,7 @@ export function ProductDetailScreen({ route }: ScreenProps<'ProductDetail'>): Re
     documents: useListDocumentsQuery(),
   };
   const { refetch } = combineQueries(queries);
-  const unsortedCrops = queries.crops.currentData;
-  const crops = useMemo(
-    () => sortByText(unsortedCrops ?? [], (crop) => localize(crop.name)),
-    [unsortedCrops, localize],
-  );
+  const crops = useSortedCrops();
 
   const product = queries.products.currentData?.find(({ id }) => id === route.params.productId);
   if (!product) return <MissingRecordScreen title={t('products.title')} query={queries.products} />;
@@ -58,12 +52,18 @@ export function ProductDetailScreen({ route }: ScreenProps<'ProductDetail'>): Re
     <DetailLayout
       title={product.name}
       tint={getTintColor(getProductHue(product))}
-      actions={
+      renderActions={(isCollapsed) => (
         <>
-          {safetySheet && <SafetySheetButton document={safetySheet} productName={product.name} />}
+          {safetySheet && (
+            <SafetySheetButton
+              document={safetySheet}
+              productName={product.name}
+              isCompact={isCollapsed}
+            />
+          )}
           <FavouriteButton kind="product" id={product.id} name={product.name} />
         </>
-      }
+      )}
       header={<ProductHeader product={product} />}
       onRefresh={refetch}
     >

@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { ProductResponse } from '@/store/api/generated/publicApi';
-
 import { Tag } from '../common/Tag';
 import { Text } from '../common/Text';
 import { useIsNarrow } from '../common/useIsNarrow';
 
 import { ProductPack } from './ProductPack';
+
+import type { ProductResponse } from '@/store/api/generated/publicApi';
 
 const MAX_TITLE_LENGTH = 32;
 
@@ -17,7 +17,7 @@ export function ProductHeader({ product }: { product: ProductResponse }): ReactE
   const isNarrow = useIsNarrow();
   const { name, line, applicationMethod } = product;
   return (
-    <View className="flex-row items-center gap-2 pb-4">
+    <View className="flex-row items-center gap-2 pb-4 pt-1">
       <View className="flex-1">
         {line ? (
           <Text variant="caption" weight="bold" color="secondary">

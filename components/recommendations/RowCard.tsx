@@ -1,20 +1,20 @@
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
-import { calculateRowTotal, type PlanRow } from '@/domain/fieldPlan';
-import { appendUnit, formatEnteredNumber, formatQuantity } from '@/domain/quantityFormat';
-import { isRowDue } from '@/domain/seasons';
-
 import { Card } from '../common/Card';
 import { Divider } from '../common/Divider';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
 import { RowCaution } from '../weather/RowCaution';
 
-import { formatMonths, formatSupply, formatTiming, joinParts, listOmissions } from './planLabels';
 import { RowHeading } from './RowHeading';
+import { formatMonths, formatSupply, formatTiming, joinParts, listOmissions } from './planLabels';
 import { useLabelContext } from './useLabelContext';
 import { useLocalMonth } from './useLocalMonth';
+
+import { calculateRowTotal, type PlanRow } from '@/domain/fieldPlan';
+import { appendUnit, formatEnteredNumber, formatQuantity } from '@/domain/quantityFormat';
+import { isRowDue } from '@/domain/seasons';
 
 interface RowCardProps {
   row: PlanRow;
@@ -25,10 +25,15 @@ interface RowCardProps {
 function TankButton({ row, onPress }: { row: PlanRow; onPress: () => void }): ReactElement {
   const { t, language } = useLabelContext();
   const label = t('recommendations.tank.title');
+  const { sprayVolumeLPerHa } = row;
+  const volume =
+    sprayVolumeLPerHa === null
+      ? ''
+      : appendUnit(formatEnteredNumber(sprayVolumeLPerHa, language), 'L/ha');
   return (
     <Pressable
       role="button"
-      aria-label={`${label}, ${row.productName}`}
+      aria-label={[label, volume, row.productName].filter(Boolean).join(', ')}
       onPress={onPress}
       className="min-h-11 flex-row items-center gap-2 border-t border-border py-1 active:opacity-60"
     >
@@ -36,11 +41,9 @@ function TankButton({ row, onPress }: { row: PlanRow; onPress: () => void }): Re
       <Text variant="caption" weight="bold" color="primary" className="flex-1">
         {label}
       </Text>
-      {row.sprayVolumeLPerHa !== null && (
-        <Text variant="caption" color="secondary">
-          {appendUnit(formatEnteredNumber(row.sprayVolumeLPerHa, language), 'L/ha')}
-        </Text>
-      )}
+      <Text variant="caption" color="secondary">
+        {volume}
+      </Text>
       <Icon name="chevron-forward" size={16} color="secondary" />
     </Pressable>
   );
@@ -76,33 +79,15 @@ export function RowCard({ row, areaHa, onOpenTankCalculator }: RowCardProps): Re
             {schedule || t('recommendations.row.anyTime')}
           </Text>
           {total && (
-            <Text
-              variant="caption"
-              weight="extrabold"
-              aria-label={t('recommendations.row.total', {
-                quantity: formatQuantity(total, language),
-              })}
-            >
+            <Text variant="caption" weight="extrabold">
               {formatQuantity(total, language)}
             </Text>
           )}
         </View>
-        {row.isConditional || note ? (
-          <View className="flex-row gap-1.5">
-            <Icon
-              name={row.isConditional ? 'help-circle' : 'information-circle-outline'}
-              size={17}
-              color={row.isConditional ? 'yellow' : 'secondary'}
-            />
-            <Text
-              variant="caption"
-              weight="semibold"
-              color={row.isConditional ? 'yellow' : 'secondary'}
-              className="flex-1"
-            >
-              {note || t('recommendations.row.conditional')}
-            </Text>
-          </View>
+        {note ? (
+          <Text variant="caption" weight="semibold" color={row.isConditional ? 'yellow' : 'ink'}>
+            {note}
+          </Text>
         ) : null}
         {footnote ? (
           <Text variant="small" color="unit">

@@ -1,10 +1,6 @@
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
-import type { PlanRow } from '@/domain/fieldPlan';
-import { formatEnteredNumber, formatRate } from '@/domain/quantityFormat';
-import { useAppNavigation } from '@/navigation/useAppNavigation';
-
 import { Tag } from '../common/Tag';
 import { Text } from '../common/Text';
 import { useIsNarrow } from '../common/useIsNarrow';
@@ -12,29 +8,29 @@ import { ProductPack } from '../products/ProductPack';
 
 import { useLabelContext } from './useLabelContext';
 
+import type { PlanRow } from '@/domain/fieldPlan';
+import { formatEnteredNumber } from '@/domain/quantityFormat';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+
 /** A row's type, product and rate. It opens the product. */
 export function RowHeading({ row, isDue }: { row: PlanRow; isDue: boolean }): ReactElement {
   const { t, language } = useLabelContext();
   const navigation = useAppNavigation();
   const isNarrow = useIsNarrow();
-  const type = t(`recommendations.types.${row.fertType}`);
-  const dueLabel = isDue && t('recommendations.row.now');
   const repetitions = row.applicationCount > 1 ? ` × ${row.applicationCount}` : '';
 
   return (
     <Pressable
       role="button"
-      aria-label={[row.productName, formatRate(row, language), type, dueLabel]
-        .filter(Boolean)
-        .join(', ')}
       onPress={() => navigation.push('ProductDetail', { productId: row.productId })}
       className="flex-row items-center gap-2.5 py-3 active:opacity-60"
     >
       {row.product && !isNarrow && <ProductPack product={row.product} size={46} />}
       <View className="flex-1 gap-1">
         <View className="flex-row flex-wrap gap-1">
-          <Tag label={type} />
-          {dueLabel && <Tag label={dueLabel} hue="primary" />}
+          <Tag label={t(`recommendations.types.${row.fertType}`)} />
+          {isDue && <Tag label={t('recommendations.row.now')} hue="primary" />}
+          {row.isConditional && <Tag label={t('recommendations.row.ifNeeded')} hue="yellow" />}
         </View>
         <Text weight="bold" numberOfLines={3}>
           {row.productName}

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import type { PlanRow } from '@/domain/fieldPlan';
-import { calculateTankLoads, calculateTankQuantity, getRateMeasure } from '@/domain/quantities';
-import { formatQuantity } from '@/domain/quantityFormat';
-
 import { Notice } from '../common/Notice';
 import { Text } from '../common/Text';
 
 import { useLabelContext } from './useLabelContext';
+
+import type { PlanRow } from '@/domain/fieldPlan';
+import { calculateTankLoads, calculateTankQuantity, getRateMeasure } from '@/domain/quantities';
+import { formatQuantity } from '@/domain/quantityFormat';
 
 interface LoadTileProps {
   title: string;
@@ -22,7 +22,7 @@ function LoadTile({ title, row, quantity, volumeL }: LoadTileProps): ReactElemen
   return (
     <View
       accessible
-      className="min-w-32 flex-1 items-center rounded-card bg-primary-tint px-2 py-4"
+      className="min-w-32 flex-1 items-center justify-end rounded-card bg-primary-tint px-2 py-4"
     >
       <Text variant="caption" weight="bold" color="primary-strong" className="text-center">
         {title}

@@ -1,16 +1,4 @@
 /** A recommendation as plain text, for the share sheet and for a message to the representative. */
-import { calculateRowTotal, splitConditionalRows, type PlanRow } from '@/domain/fieldPlan';
-import { listPurchases } from '@/domain/purchases';
-import {
-  appendUnit,
-  formatEnteredNumber,
-  formatQuantity,
-  formatRate,
-} from '@/domain/quantityFormat';
-import { groupRowsBySeason } from '@/domain/seasons';
-import type { RecommendationResponse } from '@/store/api/generated/publicApi';
-import type { Field } from '@/store/fields/fieldsSlice';
-
 import {
   formatMonths,
   formatOmissions,
@@ -23,6 +11,18 @@ import {
   listOmissions,
   type LabelContext,
 } from './planLabels';
+
+import { calculateRowTotal, splitConditionalRows, type PlanRow } from '@/domain/fieldPlan';
+import { listPurchases } from '@/domain/purchases';
+import {
+  appendUnit,
+  formatEnteredNumber,
+  formatQuantity,
+  formatRate,
+} from '@/domain/quantityFormat';
+import { groupRowsBySeason } from '@/domain/seasons';
+import type { RecommendationResponse } from '@/store/api/generated/publicApi';
+import type { Field } from '@/store/fields/fieldsSlice';
 
 export interface PlanSubject extends Field {
   cropName: string;

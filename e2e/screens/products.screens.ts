@@ -1,6 +1,6 @@
-import { buildProduct } from '@/test/factories/catalogue';
-
 import { test } from '../support/fixtures';
+
+import { buildProduct } from '@/test/factories/catalogue';
 
 test('products and a product', async ({ app, page, capture }) => {
   const { t } = app;

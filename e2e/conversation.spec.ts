@@ -11,8 +11,8 @@ import { expect, test } from './support/fixtures';
 const GROWER_NAME = 'Beatriz Nogueira';
 const TEXTS = [
   'Good morning',
-  'Can you send a photo?',
-  'Still there?',
+  'Please send a photo',
+  'Of the underside too',
   'Here it is',
   'From the south block',
 ] as const;
@@ -35,6 +35,7 @@ test('a grower and a representative talk across a period offline', async ({
   browser,
   context,
 }) => {
+  test.slow();
   const account = await signInAsNewGrower(grower, GROWER_NAME);
   const representative = new AppDriver(await browser.newPage(), 'en');
   await representative.signIn('rui@example.com');

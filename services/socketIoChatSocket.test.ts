@@ -1,4 +1,5 @@
 import { EventEmitter } from 'node:events';
+
 import { io } from 'socket.io-client';
 
 import { createSocketIoChatSocket } from './socketIoChatSocket';

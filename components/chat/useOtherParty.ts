@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
+import { useIsRepresentative } from '../representative/useIsRepresentative';
+import { useRegionContact } from '../representative/useRegionContact';
+
 import { useLocalize } from '@/i18n/useLanguage';
 import type { ConversationResponse } from '@/store/api/generated/accountApi';
 import { useListCropsQuery } from '@/store/api/generated/publicApi';
-
-import { useIsRepresentative } from '../representative/useIsRepresentative';
-import { useRegionContact } from '../representative/useRegionContact';
 
 export interface OtherParty {
   /** `team` stands for the default inbox before anyone has taken the conversation. */

@@ -22,9 +22,12 @@ export interface ThreadQuery extends Query<MessageResponse[]> {
 }
 
 /** Joins on every connection, and marks what is shown as read while the user can see it. */
-function useLiveUpdates(conversationId: string | null, shownSequence: number | undefined): void {
+function useLiveUpdates(
+  conversationId: string | null,
+  isConnected: boolean,
+  shownSequence: number | undefined,
+): void {
   const dispatch = useAppDispatch();
-  const isConnected = useAppSelector(selectIsSocketConnected);
   const isAppActive = useAppSelector((state) => state.accountApi.config.focused);
   const isVisible = useIsFocused() && isAppActive;
 
@@ -48,17 +51,18 @@ export function useThread(conversationId: string | null, listedSequence = 0): Th
   const messages = thread?.messages ?? [];
   const lastSequence = Math.max(thread?.lastSequence ?? 0, listedSequence);
   const isComplete = countMissingMessages(messages, lastSequence) === 0;
-  useLiveUpdates(conversationId, isComplete ? messages.at(-1)?.sequence : undefined);
+  const isConnected = useAppSelector(selectIsSocketConnected);
+  useLiveUpdates(conversationId, isConnected, isComplete ? messages.at(-1)?.sequence : undefined);
 
-  // Events are lost while disconnected. Each newly known sequence prompts one request.
+  // Events are lost while disconnected. Each new sequence or connection prompts one request.
   const requestedPosition = useRef('');
   useEffect(() => {
-    const position = `${conversationId}/${lastSequence}`;
+    const position = `${conversationId}/${lastSequence}/${isConnected}`;
     if (!conversationId || isComplete || isFetching || requestedPosition.current === position)
       return;
     requestedPosition.current = position;
     void refetch();
-  }, [conversationId, isComplete, isFetching, lastSequence, refetch]);
+  }, [conversationId, isComplete, isConnected, isFetching, lastSequence, refetch]);
 
   const cursor = messages[0]?.sequence ?? 1;
   return {

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 
+import { TabNavigator } from './TabNavigator';
+
 import { WelcomeScreen } from '@/components/auth/WelcomeScreen';
 import { LocationSetupScreen } from '@/components/location/LocationSetupScreen';
 import { useAppSelector } from '@/store/hooks';
 import { selectNeedsLocationSetup } from '@/store/location/locationSlice';
 import { selectIsGuest, selectUser } from '@/store/session/sessionSlice';
 
-import { TabNavigator } from './TabNavigator';
 
 /** The bottom of the stack. Sign-in screens open above it and reveal the next stage on closing. */
 export function MainScreen(): ReactElement {

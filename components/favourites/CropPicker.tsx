@@ -1,24 +1,30 @@
-import { useCallback, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
-
-import { useLocalize } from '@/i18n/useLanguage';
-import { useListCropsQuery, type CropResponse } from '@/store/api/generated/publicApi';
 
 import type { SearchQuery } from '../common/SearchField';
 import { CropTile } from '../crops/CropTile';
+import { useSortedCrops } from '../crops/useSortedCrops';
 
 import { PickerList } from './PickerList';
 
+import { createTextSearch } from '@/domain/textSearch';
+import { useLocalize } from '@/i18n/useLanguage';
+import { useListCropsQuery } from '@/store/api/generated/publicApi';
+
 export function CropPicker({ search }: { search: SearchQuery }): ReactElement {
   const localize = useLocalize();
-  const getText = useCallback((crop: CropResponse) => localize(crop.name), [localize]);
+  const crops = useSortedCrops();
+  const findCrops = useMemo(
+    () => createTextSearch(crops, ({ name }) => localize(name)),
+    [crops, localize],
+  );
   return (
     <PickerList
       kind="crop"
       query={useListCropsQuery()}
       search={search}
       columnCount={3}
-      getText={getText}
+      matches={findCrops(search.query)}
       renderItem={(crop, isSelected, onPress) => (
         <View className="grow p-[5px]">
           <CropTile crop={crop} isSelected={isSelected} onPress={onPress} />

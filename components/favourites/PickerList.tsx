@@ -1,10 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
-import { createTextSearch, sortByText } from '@/domain/textSearch';
-import type { Query } from '@/store/api/queries';
-import type { FavouriteKind } from '@/store/favourites/favouritesSlice';
 
 import { CatalogueEmptyState } from '../common/CatalogueEmptyState';
 import { QueryView } from '../common/QueryView';
@@ -14,6 +10,9 @@ import { usePullToRefresh } from '../common/usePullToRefresh';
 
 import { useFavourites } from './useFavourites';
 
+import type { Query } from '@/store/api/queries';
+import type { FavouriteKind } from '@/store/favourites/favouritesSlice';
+
 /** With each item's own 5 points of padding, this makes the screen's gutter. */
 const LIST_PADDING = 15;
 
@@ -22,8 +21,8 @@ interface PickerListProps<Item> {
   query: Query<Item[]>;
   search: SearchQuery;
   columnCount: number;
-  /** The text to sort and search by. It must keep its identity between renders. */
-  getText: (item: Item) => string;
+  /** The items of `query` that match `search`, in display order. */
+  matches: Item[];
   renderItem: (item: Item, isSelected: boolean, onPress: () => void) => ReactElement;
 }
 
@@ -32,16 +31,12 @@ export function PickerList<Item extends { id: string }>({
   query,
   search,
   columnCount,
-  getText,
+  matches,
   renderItem,
 }: PickerListProps<Item>): ReactElement {
   const { t } = useTranslation();
   const { favouriteIds, toggleFavourite } = useFavourites(kind);
   const pullToRefresh = usePullToRefresh(query.refetch);
-  const findItems = useMemo(
-    () => createTextSearch(sortByText(query.currentData ?? [], getText), getText),
-    [query.currentData, getText],
-  );
 
   const emptyState = (
     <CatalogueEmptyState
@@ -57,7 +52,7 @@ export function PickerList<Item extends { id: string }>({
       {() => (
         <FlashList
           {...pullToRefresh}
-          data={findItems(search.query)}
+          data={matches}
           extraData={favouriteIds}
           numColumns={columnCount}
           keyExtractor={({ id }) => id}

@@ -1,28 +1,34 @@
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
-
-import { formatComposition } from '@/domain/productGrade';
-import { useLanguage } from '@/i18n/useLanguage';
-import { useListProductsQuery, type ProductResponse } from '@/store/api/generated/publicApi';
 
 import { Icon } from '../common/Icon';
 import type { SearchQuery } from '../common/SearchField';
 import { Text } from '../common/Text';
+import { useNutrientLabels } from '../nutrients/useNutrientLabels';
 import { ProductPack } from '../products/ProductPack';
 
 import { PickerList } from './PickerList';
 
-const getText = (product: ProductResponse): string => `${product.name} ${product.line}`;
+import { formatComposition } from '@/domain/productGrade';
+import { createProductSearch } from '@/domain/productSearch';
+import { useLanguage } from '@/i18n/useLanguage';
+import { useListProductsQuery } from '@/store/api/generated/publicApi';
 
 export function ProductPicker({ search }: { search: SearchQuery }): ReactElement {
   const language = useLanguage();
+  const query = useListProductsQuery();
+  const { getName } = useNutrientLabels();
+  const findGroups = useMemo(
+    () => createProductSearch(query.currentData ?? [], getName),
+    [query.currentData, getName],
+  );
   return (
     <PickerList
       kind="product"
-      query={useListProductsQuery()}
+      query={query}
       search={search}
       columnCount={1}
-      getText={getText}
+      matches={findGroups(search.query).flatMap(({ products }) => products)}
       renderItem={(product, isSelected, onPress) => (
         <Pressable
           role="checkbox"

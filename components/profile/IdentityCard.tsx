@@ -3,8 +3,6 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { UserResponse } from '@/store/api/generated/accountApi';
-import { colors } from '@/theme';
 
 import { Avatar } from '../common/Avatar';
 import { IconButton } from '../common/IconButton';
@@ -13,6 +11,9 @@ import { Text } from '../common/Text';
 import { useIsNarrow } from '../common/useIsNarrow';
 
 import { DetailsSheet } from './DetailsSheet';
+
+import type { UserResponse } from '@/store/api/generated/accountApi';
+import { colors } from '@/theme';
 
 export function IdentityCard({ user }: { user: UserResponse }): ReactElement {
   const { t } = useTranslation();

@@ -1,8 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAppSelector } from '@/store/hooks';
-import { selectUser } from '@/store/session/sessionSlice';
 
 import { SessionExpiredBanner } from '../auth/SessionExpiredBanner';
 import { Screen } from '../common/Screen';
@@ -15,6 +13,9 @@ import { GuestCard } from './GuestCard';
 import { IdentityCard } from './IdentityCard';
 import { PreferencesSection } from './PreferencesSection';
 import { SignOutDialog } from './SignOutDialog';
+
+import { useAppSelector } from '@/store/hooks';
+import { selectUser } from '@/store/session/sessionSlice';
 
 export function ProfileScreen(): ReactElement {
   const { t } = useTranslation();

@@ -32,7 +32,7 @@ export function AnalysisTabs({ kinds, value, onChange }: AnalysisTabsProps): Rea
           role="tab"
           aria-selected={kind === value}
           onPress={() => onChange(kind)}
-          className={`grow basis-0 items-center gap-2 rounded-card border-2 px-0.5 py-3 active:opacity-70 ${kind === value ? 'border-primary bg-primary-tint' : 'border-input bg-input'}`}
+          className={`grow items-center gap-2 rounded-card border-2 py-3 active:opacity-70 ${isNarrow ? 'shrink px-1.5' : 'basis-0 px-0.5'} ${kind === value ? 'border-primary bg-primary-tint' : 'border-input bg-input'}`}
         >
           <ArtDisc name={ART_NAMES[kind]} size={isNarrow ? 52 : 64} />
           <Text variant={isNarrow ? 'small' : 'caption'} weight="bold" className="text-center">

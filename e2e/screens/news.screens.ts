@@ -97,7 +97,7 @@ test('library and viewers', async ({ app, page, capture }) => {
   await capture('library-video');
 });
 
-test('library with only the required fields', async ({ app, capture }) => {
+test('library with only the required fields', async ({ app, page, capture }) => {
   await app.browseAsGuest();
   await app.mockResponse('/library-items', [
     buildLibraryItem(),

@@ -4,6 +4,7 @@ import { Pressable, View } from 'react-native';
 
 import { IconTile } from '../common/IconTile';
 import { Text } from '../common/Text';
+import { useIsNarrow } from '../common/useIsNarrow';
 
 interface ConsentRowProps {
   value: boolean;
@@ -14,6 +15,7 @@ interface ConsentRowProps {
 /** The whole row is the switch, which makes a target larger than the platform's own. */
 export function ConsentRow({ value, onChange, isDisabled }: ConsentRowProps): ReactElement {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
   return (
     <Pressable
       role="switch"
@@ -22,7 +24,7 @@ export function ConsentRow({ value, onChange, isDisabled }: ConsentRowProps): Re
       onPress={() => onChange(!value)}
       className="min-h-14 flex-row items-center gap-3 py-2.5 active:opacity-60"
     >
-      <IconTile icon="pricetag-outline" hue="orange" />
+      {!isNarrow && <IconTile icon="pricetag-outline" hue="orange" />}
       <View className="flex-1">
         <Text weight="bold">{t('auth.fields.consent')}</Text>
         <Text variant="caption" color="secondary">

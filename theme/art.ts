@@ -8,6 +8,7 @@ export const art = {
   identifierLeaf: require('../assets/art/identifier-leaf.webp'),
   laboratory: require('../assets/art/laboratory.webp'),
   library: require('../assets/art/library.webp'),
+  messages: require('../assets/art/messages.webp'),
   mostlyClear: require('../assets/art/mostly-clear.webp'),
   news: require('../assets/art/news.webp'),
   overcast: require('../assets/art/overcast.webp'),

@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-
 import { EmptyState } from '../common/EmptyState';
 import { ScrollBody } from '../common/ScrollBody';
 
@@ -12,7 +11,7 @@ import { selectUser } from '@/store/session/sessionSlice';
 
 const ART_BY_FEATURE = {
   favourites: 'crops',
-  messages: 'services',
+  messages: 'messages',
   visits: 'tractor',
   alerts: 'news',
 } as const;

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
+import { useGrowerDescription } from '../representative/inbox/useGrowerDescription';
 import { useIsRepresentative } from '../representative/useIsRepresentative';
 import { useRegionContact } from '../representative/useRegionContact';
 
 import { useLocalize } from '@/i18n/useLanguage';
 import type { ConversationResponse } from '@/store/api/generated/accountApi';
-import { useListCropsQuery } from '@/store/api/generated/publicApi';
 
 export interface OtherParty {
   /** `team` stands for the default inbox before anyone has taken the conversation. */
@@ -25,19 +25,16 @@ export function useOtherParty(conversation: ConversationResponse | undefined): O
   const localize = useLocalize();
   const isRepresentative = useIsRepresentative();
   const regionContact = useRegionContact().currentData;
-  const crops = useListCropsQuery().currentData ?? [];
+  const describeGrower = useGrowerDescription();
 
   const contact = conversation ?? regionContact;
   const region = localize(contact?.regionName);
   if (isRepresentative && conversation) {
     const { grower } = conversation;
-    const cropNames = crops
-      .filter(({ id }) => grower.cropIds.includes(id))
-      .map(({ name }) => localize(name));
     return {
       kind: 'grower',
       title: grower.name,
-      subtitle: joinDetails(region, cropNames.join(', ')),
+      subtitle: describeGrower(conversation).details,
       person: grower,
     };
   }

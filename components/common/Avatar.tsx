@@ -13,7 +13,7 @@ interface AvatarProps {
   size?: number;
 }
 
-function getInitials(name: string): string {
+export function getInitials(name: string): string {
   const initials = name.split(/\s+/).flatMap((word) => [...word].slice(0, 1));
   return [initials[0], initials.slice(1).at(-1)].join('').toUpperCase();
 }

@@ -7,7 +7,7 @@ import { useAppSelector } from '@/store/hooks';
 import { selectUser } from '@/store/session/sessionSlice';
 
 import { AlertsButton } from '../alerts/AlertsButton';
-import { Avatar } from '../common/Avatar';
+import { Avatar, getInitials } from '../common/Avatar';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
 import { useCurrentRegion } from '../location/useCurrentRegion';
@@ -32,7 +32,8 @@ export function HomeHeader(): ReactElement {
     <View className="flex-row items-center gap-3 px-gutter py-2">
       <Pressable
         role="button"
-        aria-label={t('profile.title')}
+        // Voice control users say what they see, so the name includes the initials.
+        aria-label={user ? `${t('profile.title')}, ${getInitials(user.name)}` : t('profile.title')}
         onPress={() => navigation.navigate('Profile')}
         className="rounded-full active:opacity-60"
       >

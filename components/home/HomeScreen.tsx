@@ -49,7 +49,7 @@ export function HomeScreen(): ReactElement {
     catalogue.currentData?.products,
     useFavourites('product').favouriteIds,
   );
-  const isLoading = !catalogue.currentData && catalogue.isFetching;
+  const hasContent = catalogue.currentData !== undefined;
 
   function refresh(): unknown {
     dispatch(refreshRequested());
@@ -61,7 +61,9 @@ export function HomeScreen(): ReactElement {
     <Screen>
       <HomeHeader />
       <SessionExpiredBanner />
-      {catalogue.error !== undefined && <RetryBanner error={catalogue.error} onRetry={refresh} />}
+      {catalogue.error !== undefined && (
+        <RetryBanner error={catalogue.error} hasContent={hasContent} onRetry={refresh} />
+      )}
       <ScrollBody className="gap-2 pt-2" onRefresh={refresh}>
         <View className="gap-3 px-gutter">
           {isRegionMissing && (
@@ -78,8 +80,10 @@ export function HomeScreen(): ReactElement {
           <InboxCard />
           <WeatherStrip />
         </View>
-        {isLoading && <Skeleton rowCount={1} columnCount={3} rowHeight={140} />}
-        {catalogue.currentData && crops.length + products.length === 0 && <PickFavouritesCard />}
+        {!hasContent && catalogue.isFetching && (
+          <Skeleton rowCount={1} columnCount={3} rowHeight={140} />
+        )}
+        {hasContent && crops.length + products.length === 0 && <PickFavouritesCard />}
         {crops.length > 0 && (
           <FavouriteStrip kind="crop">
             {crops.map((crop) => (

@@ -24,9 +24,10 @@ test('home and more', async ({ app, capture, page }) => {
   await capture('about');
 });
 
-test('home of a guest', async ({ app, capture }) => {
+test('home of a guest', async ({ app, capture, page }) => {
   await app.browseAsGuest();
   await app.open();
+  await page.getByText(app.t('home.pick.action')).waitFor();
   await capture('home-guest');
 });
 

@@ -28,6 +28,13 @@ export interface FilterResult<Disorder> {
   symptomCounts: Record<Symptom, number>;
 }
 
+/** A key that is repeated in `keys` counts once. */
+function incrementCounts<Key extends string>(counts: Record<Key, number>, keys: Key[]): void {
+  keys.forEach((key, index) => {
+    if (keys.indexOf(key) === index) counts[key] += 1;
+  });
+}
+
 /** A match has the filter's organ and every one of its symptoms. */
 export function filterDisorders<Disorder extends Signs>(
   disorders: readonly Disorder[],
@@ -47,11 +54,11 @@ export function filterDisorders<Disorder extends Signs>(
 
   for (const disorder of disorders) {
     if (!symptoms.every((symptom) => disorder.symptoms.includes(symptom))) continue;
-    for (const it of ORGANS) if (disorder.organs.includes(it)) organCounts[it] += 1;
+    incrementCounts(organCounts, disorder.organs);
 
     const organIndex = organ ? disorder.organs.indexOf(organ) : 0;
     if (organIndex === -1) continue;
-    for (const it of SYMPTOMS) if (disorder.symptoms.includes(it)) symptomCounts[it] += 1;
+    incrementCounts(symptomCounts, disorder.symptoms);
     (organIndex === 0 ? primaryMatches : secondaryMatches).push(disorder);
   }
   return { matches: [...primaryMatches, ...secondaryMatches], organCounts, symptomCounts };

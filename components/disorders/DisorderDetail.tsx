@@ -17,13 +17,13 @@ import { SimilarDisorderRow } from './SimilarDisorderRow';
 import { useAskRepresentative } from './useAskRepresentative';
 import { useDisorderName } from './useDisorderName';
 
-/** The scroll offset past which the top bar is opaque, before any text passes under it. */
-const OPAQUE_BAR_OFFSET = 140;
-
 import { listSimilarDisorders } from '@/domain/disorders';
 import { useLocalize } from '@/i18n/useLanguage';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import type { DisorderResponse } from '@/store/api/generated/publicApi';
+
+/** The scroll offset past which the top bar is opaque, before any text passes under it. */
+const OPAQUE_BAR_OFFSET = 140;
 
 interface DisorderDetailProps {
   disorder: DisorderResponse;

@@ -8,7 +8,6 @@ import { useAppSelector } from '@/store/hooks';
 import { selectNeedsLocationSetup } from '@/store/location/locationSlice';
 import { selectIsGuest, selectUser } from '@/store/session/sessionSlice';
 
-
 /** The bottom of the stack. Sign-in screens open above it and reveal the next stage on closing. */
 export function MainScreen(): ReactElement {
   const user = useAppSelector(selectUser);

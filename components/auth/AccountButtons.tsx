@@ -5,7 +5,6 @@ import { Button } from '../common/Button';
 
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
-
 interface AccountButtonsProps {
   isOnDark?: boolean;
   onBeforeNavigate?: () => void;

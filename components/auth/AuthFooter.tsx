@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-
 import { Button } from '../common/Button';
 import { Text } from '../common/Text';
 

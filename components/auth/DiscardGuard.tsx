@@ -2,7 +2,6 @@ import { usePreventRemove, type NavigationAction } from '@react-navigation/nativ
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-
 import { Button } from '../common/Button';
 import { Dialog } from '../common/Dialog';
 

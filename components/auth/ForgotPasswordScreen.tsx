@@ -13,7 +13,6 @@ import { selectEmailDraft } from '@/store/session/emailDraftSlice';
 import { selectUser } from '@/store/session/sessionSlice';
 import { requestResetCode } from '@/store/session/sessionThunks';
 
-
 export function ForgotPasswordScreen(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();

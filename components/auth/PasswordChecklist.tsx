@@ -6,7 +6,6 @@ import { Tag } from '../common/Tag';
 
 import { checkPassword, PASSWORD_RULES } from '@/domain/credentials';
 
-
 export function PasswordChecklist({ password }: { password: string }): ReactElement {
   const { t } = useTranslation();
   const results = checkPassword(password);

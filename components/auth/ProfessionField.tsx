@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-
 import { Chip } from '../common/Chip';
 import { Text } from '../common/Text';
 

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-
 import { Card } from '../common/Card';
 import { Divider } from '../common/Divider';
 import { Text } from '../common/Text';

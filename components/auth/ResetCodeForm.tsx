@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-
 import { Button } from '../common/Button';
 import { FormTextField } from '../common/FormTextField';
 import { showToast } from '../common/Toast';

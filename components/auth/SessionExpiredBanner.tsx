@@ -7,7 +7,6 @@ import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { useAppSelector } from '@/store/hooks';
 import { selectIsSessionExpired } from '@/store/session/sessionSlice';
 
-
 export function SessionExpiredBanner(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useAppNavigation();

@@ -2,7 +2,6 @@ import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-
 import { Button } from '../common/Button';
 import { SignOutDialog } from '../profile/SignOutDialog';
 

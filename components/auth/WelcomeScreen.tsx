@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-
 import { Button } from '../common/Button';
 import { Icon } from '../common/Icon';
 import { Logo } from '../common/Logo';

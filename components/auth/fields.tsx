@@ -4,7 +4,6 @@ import { useWatch, type Control, type FieldPathByValue, type FieldValues } from 
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-
 import { FormTextField } from '../common/FormTextField';
 import type { TextFieldProps } from '../common/TextField';
 

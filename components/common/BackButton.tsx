@@ -5,7 +5,6 @@ import { IconButton, type IconButtonProps } from './IconButton';
 
 import { useGoBack } from '@/navigation/useGoBack';
 
-
 type BackButtonProps = Partial<Pick<IconButtonProps, 'surface' | 'onPress'>>;
 
 export function BackButton({ surface, onPress }: BackButtonProps): ReactElement {

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
-
 import { Card } from '../common/Card';
 import { Divider } from '../common/Divider';
 import { IconTile } from '../common/IconTile';

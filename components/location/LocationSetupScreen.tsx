@@ -16,8 +16,6 @@ import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { locationSetupSkipped, selectLocation } from '@/store/location/locationSlice';
 import { guestModeLeft, selectIsGuest } from '@/store/session/sessionSlice';
 
-
-
 /** A stage of the first launch, inside Main, and also a route of its own for later changes. */
 export function LocationSetupScreen(): ReactElement {
   const { t } = useTranslation();

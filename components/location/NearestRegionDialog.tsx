@@ -10,8 +10,6 @@ import { useFormat } from '@/i18n/useFormat';
 import { useLocalize } from '@/i18n/useLanguage';
 import type { RegionResponse } from '@/store/api/generated/publicApi';
 
-
-
 interface NearestRegionDialogProps {
   setup: LocationSetup;
   regions: RegionResponse[] | undefined;

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
 import { QueryView } from '../common/QueryView';

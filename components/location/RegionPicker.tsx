@@ -4,7 +4,6 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-
 import { Notice } from '../common/Notice';
 import { Screen } from '../common/Screen';
 import { ScreenHeader } from '../common/ScreenHeader';

@@ -9,7 +9,6 @@ import type { RegionResponse } from '@/store/api/generated/publicApi';
 import { useAppSelector } from '@/store/hooks';
 import { selectLocation, type SavedLocation } from '@/store/location/locationSlice';
 
-
 interface RegionRowProps {
   region: RegionResponse;
   onChoose: (location: SavedLocation) => void;

@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-
 import { AccountButtons } from '../auth/AccountButtons';
 import { SessionExpiredBanner } from '../auth/SessionExpiredBanner';
 import { EmptyState } from '../common/EmptyState';

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-
 import { Card } from '../common/Card';
 import { Divider } from '../common/Divider';
 import { IconTile } from '../common/IconTile';

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-
 import { SubmitButton } from '../auth/SubmitButton';
 import { buildNextKeyProps, NewPasswordField, PasswordField } from '../auth/fields';
 import { useSubmit } from '../auth/useSubmit';

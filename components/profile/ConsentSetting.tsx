@@ -9,8 +9,6 @@ import { useErrorMessage } from '@/i18n/useErrorMessage';
 import { useAppDispatch } from '@/store/hooks';
 import { saveDetails } from '@/store/profile/profileThunks';
 
-
-
 /** Shows the new value while it is saved, and the stored one again if saving fails. */
 export function ConsentSetting({ isGiven }: { isGiven: boolean }): ReactElement {
   const dispatch = useAppDispatch();

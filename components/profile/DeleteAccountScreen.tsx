@@ -3,7 +3,6 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-
 import { SubmitButton } from '../auth/SubmitButton';
 import { PasswordField } from '../auth/fields';
 import { useSubmit } from '../auth/useSubmit';

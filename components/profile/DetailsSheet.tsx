@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-
 import { ProfessionField } from '../auth/ProfessionField';
 import { SubmitButton } from '../auth/SubmitButton';
 import { NameField } from '../auth/fields';

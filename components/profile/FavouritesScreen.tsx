@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-
 import { AccountRequired } from '../auth/AccountRequired';
 import { Button } from '../common/Button';
 import { Screen } from '../common/Screen';

@@ -3,7 +3,6 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-
 import { Avatar } from '../common/Avatar';
 import { IconButton } from '../common/IconButton';
 import { Tag } from '../common/Tag';

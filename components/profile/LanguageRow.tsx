@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-
 import { IconTile } from '../common/IconTile';
 import { ListRow } from '../common/ListRow';
 

@@ -12,7 +12,6 @@ import { useLanguage } from '@/i18n/useLanguage';
 import { useAppDispatch } from '@/store/hooks';
 import { languageChosen } from '@/store/preferences/preferencesSlice';
 
-
 export function LanguageSheet(props: Pick<OverlayProps, 'isVisible' | 'onClose'>): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();

@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-
 import { SessionExpiredBanner } from '../auth/SessionExpiredBanner';
 import { Screen } from '../common/Screen';
 import { ScreenHeader } from '../common/ScreenHeader';

@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-
 import { Button } from '../common/Button';
 import { Dialog } from '../common/Dialog';
 import { Notice } from '../common/Notice';

@@ -5,7 +5,6 @@ import { API_URL } from './addresses';
 
 import type { SessionResponse } from '@/store/api/generated/publicApi';
 
-
 export function createUniqueEmail() {
   return `ines.${randomUUID().slice(0, 6)}@example.com`;
 }

@@ -1,4 +1,3 @@
-
 import { publicApi, type MatchType } from '../api/generated/publicApi';
 import type { AppThunk } from '../types';
 

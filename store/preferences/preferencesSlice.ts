@@ -1,6 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-
 import { signedOut } from '../actions';
 import { pendingChangesSaved } from '../profile/actions';
 import { sessionStarted } from '../session/sessionSlice';

@@ -12,7 +12,6 @@ import { browseAsGuest, signIn } from '@/test/renderApp';
 import { PASSWORD } from '@/test/server/accountRoutes';
 import { BEJA, FUNCHAL, PARIS } from '@/test/server/locationRoutes';
 
-
 const addFavouriteCrop = (id: string) => favouriteChanged({ kind: 'crop', id, isFavourite: true });
 
 const MADEIRA = {

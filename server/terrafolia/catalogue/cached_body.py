@@ -21,8 +21,14 @@ def accepts_gzip(accept_encoding: str) -> bool:
     return quality is not None and not ZERO_QUALITY_PATTERN.fullmatch(quality)
 
 
-def matches_etag(if_none_match: str, etag: str) -> bool:
+def calculate_etag(body: bytes) -> str:
+    """The ETag is weak because both encodings share it."""
+    return f'W/"{hashlib.sha256(body).hexdigest()[:32]}"'
+
+
+def is_not_modified(request: Request, etag: str) -> bool:
     """Weak comparison against a list of validators, as RFC 9110 requires for If-None-Match."""
+    if_none_match = ",".join(request.headers.getlist("if-none-match"))
     candidates = {item.strip().removeprefix("W/") for item in if_none_match.split(",")}
     return "*" in candidates or etag.removeprefix("W/") in candidates
 
@@ -35,14 +41,12 @@ class CachedBody:
 
     @classmethod
     def from_items(cls, items: Sequence[BaseModel]) -> "CachedBody":
-        """The ETag is weak because both encodings share it."""
         plain = to_json(items, by_alias=True)
-        etag = f'W/"{hashlib.sha256(plain).hexdigest()[:32]}"'
-        return cls(plain, gzip.compress(plain, compresslevel=6, mtime=0), etag)
+        return cls(plain, gzip.compress(plain, compresslevel=6, mtime=0), calculate_etag(plain))
 
     def build_response(self, request: Request) -> Response:
         headers = {"ETag": self.etag, "Cache-Control": "no-cache", "Vary": "Accept-Encoding"}
-        if matches_etag(",".join(request.headers.getlist("if-none-match")), self.etag):
+        if is_not_modified(request, self.etag):
             return Response(status_code=HTTPStatus.NOT_MODIFIED, headers=headers)
         content = self.plain
         if accepts_gzip(request.headers.get("accept-encoding", "")):

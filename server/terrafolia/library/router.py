@@ -10,4 +10,4 @@ router = APIRouter(tags=["library"])
 
 @router.get("/library-items", response_model=list[LibraryItemResponse])
 async def list_library_items(request: Request, session: SessionDependency) -> Response:
-    return await build_conditional_response(request, await fetch_library_items(session))
+    return build_conditional_response(request, await fetch_library_items(session))

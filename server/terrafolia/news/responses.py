@@ -1,23 +1,21 @@
-"""ETag and gzip for content that depends on the time, and so is serialised on each request."""
+"""ETag for content that depends on the time, and so is serialised on each request."""
 
-import asyncio
-import gzip
-import hashlib
 from collections.abc import Sequence
+from http import HTTPStatus
 
 from fastapi import Request, Response
 from pydantic import BaseModel
 from pydantic_core import to_json
 
-from terrafolia.catalogue.cached_body import CachedBody
+from terrafolia.catalogue.cached_body import calculate_etag, is_not_modified
 
 
-def encode_body(content: BaseModel | Sequence[BaseModel]) -> CachedBody:
-    plain = to_json(content, by_alias=True)
-    return CachedBody(plain, gzip.compress(plain), f'W/"{hashlib.sha256(plain).hexdigest()}"')
-
-
-async def build_conditional_response(
+def build_conditional_response(
     request: Request, content: BaseModel | Sequence[BaseModel]
 ) -> Response:
-    return (await asyncio.to_thread(encode_body, content)).build_response(request)
+    """Compression is left to the middleware, so a 304 does not pay for it."""
+    body = to_json(content, by_alias=True)
+    headers = {"ETag": calculate_etag(body), "Cache-Control": "no-cache"}
+    if is_not_modified(request, headers["ETag"]):
+        return Response(status_code=HTTPStatus.NOT_MODIFIED, headers=headers)
+    return Response(body, headers=headers, media_type="application/json")

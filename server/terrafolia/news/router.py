@@ -17,7 +17,7 @@ async def list_news(
     limit: LimitQuery = service.DEFAULT_PAGE_SIZE,
 ) -> Response:
     page = await service.fetch_news_page(session, cursor, limit)
-    return await build_conditional_response(request, page)
+    return build_conditional_response(request, page)
 
 
 @router.get("/{newsItemId}", response_model=NewsItemResponse)
@@ -25,4 +25,4 @@ async def get_news_item(
     request: Request, session: SessionDependency, news_item_id: NewsItemIdPath
 ) -> Response:
     item = await service.fetch_news_item(session, news_item_id)
-    return await build_conditional_response(request, item)
+    return build_conditional_response(request, item)

@@ -96,6 +96,6 @@ async def test_reaching_the_publication_time_changes_the_etag(client, publish_ne
 
 
 async def test_the_feed_is_compressed(client, publish_news):
-    await publish_news()
+    await publish_news(body={"en": "Spray before flowering. " * 100})
 
     assert (await client.get("/news")).headers["Content-Encoding"] == "gzip"

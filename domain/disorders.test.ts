@@ -1,6 +1,6 @@
-import { canLinkProduct, listSimilarDisorders, selectComparisonPair } from './disorders';
-
 import { buildDisorder } from '@/test/factories/catalogue';
+
+import { canLinkProduct, listSimilarDisorders, selectComparisonPair } from './disorders';
 
 describe('canLinkProduct', () => {
   const nutrients = Object.entries({ K2O: 'K', CaO: 'Ca', B: 'B', Cl: 'Cl' }).map(

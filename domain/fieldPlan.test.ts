@@ -1,8 +1,8 @@
-import { buildPlanRows, calculateRowTotal, calculateSupply } from './fieldPlan';
-import { PRIMARY_NUTRIENTS } from './nutrients';
-
 import { buildRecommendationRow } from '@/test/factories/catalogue';
 import { buildRowsOfProduct } from '@/test/factories/plan';
+
+import { buildPlanRows, calculateRowTotal, calculateSupply } from './fieldPlan';
+import { PRIMARY_NUTRIENTS } from './nutrients';
 
 const UAN = { name: 'UAN 32', composition: [{ nutrient: 'N', percent: 32 }] };
 const MAP = {

@@ -1,5 +1,7 @@
 /** Applies a recommendation's rows to a field. Every figure covers all of a row's applications. */
 
+import type { ProductResponse, RecommendationRowResponse } from '@/store/api/generated/publicApi';
+
 import { getNutrientPercent } from './productGrade';
 import {
   calculateNutrientKgPerHa,
@@ -7,8 +9,6 @@ import {
   getRateMeasure,
   type Measure,
 } from './quantities';
-
-import type { ProductResponse, RecommendationRowResponse } from '@/store/api/generated/publicApi';
 
 export interface PlanRow extends RecommendationRowResponse {
   /** Undefined while the cached products are older or newer than the cached recommendation. */

@@ -1,5 +1,7 @@
 import fc from 'fast-check';
 
+import { buildDisorder } from '@/test/factories/catalogue';
+
 import {
   EMPTY_FILTER,
   filterDisorders,
@@ -11,8 +13,6 @@ import {
   toggleSymptom,
   type DisorderFilter,
 } from './identifier';
-
-import { buildDisorder } from '@/test/factories/catalogue';
 
 const disorders = [
   buildDisorder({

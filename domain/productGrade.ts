@@ -1,8 +1,8 @@
+import type { ProductNutrientResponse, ProductResponse } from '@/store/api/generated/publicApi';
+
 import type { Language } from './language';
 import { formatNumber } from './numberFormat';
 import { formatFormula, getElementSymbol, PRIMARY_NUTRIENTS } from './nutrients';
-
-import type { ProductNutrientResponse, ProductResponse } from '@/store/api/generated/publicApi';
 
 type Composition = readonly ProductNutrientResponse[];
 

@@ -1,7 +1,7 @@
-import { createProductSearch } from './productSearch';
-
 import type { ApplicationMethod } from '@/store/api/generated/publicApi';
 import { buildProduct } from '@/test/factories/catalogue';
+
+import { createProductSearch } from './productSearch';
 
 const NUTRIENT_NAMES: Record<string, string> = {
   N: 'Azote',

@@ -1,6 +1,6 @@
-import { listPurchases } from './purchases';
-
 import { buildRowsOfProduct } from '@/test/factories/plan';
+
+import { listPurchases } from './purchases';
 
 const BAG = { packSize: 25, packUnit: 'kg' } as const;
 

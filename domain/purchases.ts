@@ -1,7 +1,7 @@
+import type { ProductResponse } from '@/store/api/generated/publicApi';
+
 import { calculateRowTotal, type PlanRow, type Quantity } from './fieldPlan';
 import { calculatePackCount, convertQuantity, type Measure } from './quantities';
-
-import type { ProductResponse } from '@/store/api/generated/publicApi';
 
 const MEASURES: readonly Measure[] = ['kg', 'L'];
 

@@ -1,8 +1,8 @@
+import type { RecommendationRowResponse } from '@/store/api/generated/publicApi';
+
 import type { Quantity } from './fieldPlan';
 import type { Language } from './language';
 import { formatNumber } from './numberFormat';
-
-import type { RecommendationRowResponse } from '@/store/api/generated/publicApi';
 
 const ENTERED_FRACTION_DIGITS = 4;
 const SUBUNITS = { kg: 'g', L: 'mL' };

@@ -1,6 +1,6 @@
-import { findNextDueRow, getSeason, groupRowsBySeason, isRowDue } from './seasons';
-
 import { buildRecommendationRow } from '@/test/factories/catalogue';
+
+import { findNextDueRow, getSeason, groupRowsBySeason, isRowDue } from './seasons';
 
 const NORTH = 38;
 const SOUTH = -33;

@@ -1,6 +1,6 @@
-import { groupVisits, validateVisitNote } from './visits';
-
 import { buildVisit } from '@/test/factories/visit';
+
+import { groupVisits, validateVisitNote } from './visits';
 
 function getGroupedIds(visits: Parameters<typeof buildVisit>[0][]) {
   return groupVisits(visits.map((fields) => buildVisit(fields))).map((group) => [

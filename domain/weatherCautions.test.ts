@@ -1,9 +1,8 @@
 import moment from 'moment';
 
-import { findHeadlineCaution, findRowCaution, listCautions } from './weatherCautions';
-
 import { buildWeather, type DayOverrides } from '@/test/factories/weather';
 
+import { findHeadlineCaution, findRowCaution, listCautions } from './weatherCautions';
 
 function listCurrentCautions(overrides: DayOverrides) {
   return listCautions(buildWeather(overrides), Date.now());

@@ -1,12 +1,11 @@
 /** The thresholds are model-labelled, from published spraying and spreading guidance. */
-import { listCalendarDays, type CalendarDay } from './weatherDays';
-
 import type {
   FertilisationType,
   WeatherDayResponse,
   WeatherResponse,
 } from '@/store/api/generated/publicApi';
 
+import { listCalendarDays, type CalendarDay } from './weatherDays';
 
 const MAX_FORECAST_AGE_MS = 24 * 60 * 60 * 1000;
 const MAX_SPRAYING_WIND_MS = 4;

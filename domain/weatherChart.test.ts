@@ -1,8 +1,7 @@
+import { buildWeather, type DayOverrides } from '@/test/factories/weather';
 
 import { CHART_LAYOUT, layOutChart } from './weatherChart';
 import { listCalendarDays } from './weatherDays';
-
-import { buildWeather, type DayOverrides } from '@/test/factories/weather';
 
 function layOutToday(overrides: DayOverrides) {
   const columns = layOutChart(listCalendarDays(buildWeather(overrides), Date.now()), 300);

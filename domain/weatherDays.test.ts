@@ -1,9 +1,8 @@
 import moment from 'moment';
 
-import { getCompassPoint, getLocalDate, getSkyCondition, listCalendarDays } from './weatherDays';
-
 import { buildWeather, buildWeatherDay } from '@/test/factories/weather';
 
+import { getCompassPoint, getLocalDate, getSkyCondition, listCalendarDays } from './weatherDays';
 
 test.each([
   ['Europe/Lisbon', '2027-01-11'],

@@ -1,5 +1,5 @@
-import { SAMPLE_PASSWORD } from './support/AppDriver';
 import { createUniqueEmail, fillField } from './support/accounts';
+import { SAMPLE_PASSWORD } from './support/AppDriver';
 import { expect, test } from './support/fixtures';
 
 const EVORA = { latitude: 38.57, longitude: -7.9 };

@@ -1,8 +1,8 @@
+import { toCalendarDate } from '@/domain/visitDates';
+
 import { AppDriver } from './support/AppDriver';
 import { signInAsNewGrower } from './support/chat';
 import { expect, test } from './support/fixtures';
-
-import { toCalendarDate } from '@/domain/visitDates';
 
 const GROWER_NAME = 'Duarte Medeiros';
 const FIRST_OF_MARCH = /, 1 March \d{4}$/;

@@ -26,5 +26,6 @@ export function createI18n(language: Language): i18n {
     // React renders translations as text, never as markup.
     interpolation: { escapeValue: false },
   });
+  instance.services.formatter?.add('lowerCase', (value: string) => value.toLowerCase());
   return instance;
 }

@@ -16,7 +16,7 @@ function listKeys(locale) {
 
 function mapPlaceholders(locale) {
   return Object.fromEntries(
-    flatten(locale).map(([key, text]) => [key, new Set(text.match(/{{\w+}}/g))]),
+    flatten(locale).map(([key, text]) => [key, new Set(text.match(/{{\w+/g))]),
   );
 }
 

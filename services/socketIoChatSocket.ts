@@ -1,8 +1,8 @@
 import { io, type Socket } from 'socket.io-client';
 
-import type { ChatSocket, SocketListener } from './chatSocket';
-
 import type { EventError } from '@/store/api/generated/socketEvents';
+
+import type { ChatSocket, SocketListener } from './chatSocket';
 
 const ACKNOWLEDGEMENT_TIMEOUT_MS = 15_000;
 const MAX_RECONNECTION_DELAY_MS = 15_000;

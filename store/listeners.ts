@@ -1,10 +1,10 @@
 import { addAlertListeners } from './alerts/alertListeners';
 import { addChatListeners } from './chat/chatListeners';
-import { addOutboxListeners } from './outbox/outboxListeners';
 import { addLocationListeners } from './location/locationListeners';
 import { addPushListeners } from './notifications/pushRegistration';
-import { addProfileListeners } from './profile/profileListeners';
 import { addOfflineListeners } from './offline/offlineListeners';
+import { addOutboxListeners } from './outbox/outboxListeners';
+import { addProfileListeners } from './profile/profileListeners';
 import { addSessionListeners } from './session/sessionListeners';
 import type { StartListening } from './types';
 import { addWeatherListeners } from './weather/weatherListeners';

@@ -1,5 +1,7 @@
 import { combineReducers, type Reducer, type StateFromReducersMapObject } from '@reduxjs/toolkit';
 
+import type { KeyValueStorage } from '@/services/keyValueStorage';
+
 import { alertsApi } from './alerts/alertsApi';
 import { alertsSlice } from './alerts/alertsSlice';
 import { cacheStatusSlice } from './cache/cacheStatusSlice';
@@ -20,8 +22,6 @@ import { preferencesSlice } from './preferences/preferencesSlice';
 import { emailDraftSlice } from './session/emailDraftSlice';
 import { sessionSlice } from './session/sessionSlice';
 import { visitDraftSlice } from './visits/visitDraftSlice';
-
-import type { KeyValueStorage } from '@/services/keyValueStorage';
 
 const reducers = {
   // Injecting endpoints returns the same reducers, with types that include those endpoints.

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+import type { PickedMedia } from '@/services/mediaPicker';
+
 import type { Environment } from './environment';
 import { enterText, press } from './renderApp';
-
-import type { PickedMedia } from '@/services/mediaPicker';
 
 export const findComposer = () => screen.findByPlaceholderText('Message');
 

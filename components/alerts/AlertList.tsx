@@ -2,6 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { useListAlertPagesInfiniteQuery } from '@/store/alerts/alertsApi';
+import { selectAlerts } from '@/store/alerts/selectors';
+import { useAppSelector } from '@/store/hooks';
+
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
 import { QueryView } from '../common/QueryView';
@@ -11,11 +16,6 @@ import { PagedList } from '../news/PagedList';
 import { NotificationNotice } from '../notifications/NotificationNotice';
 
 import { AlertSummary } from './AlertSummary';
-
-import { useAppNavigation } from '@/navigation/useAppNavigation';
-import { useListAlertPagesInfiniteQuery } from '@/store/alerts/alertsApi';
-import { selectAlerts } from '@/store/alerts/selectors';
-import { useAppSelector } from '@/store/hooks';
 
 export function AlertList(): ReactElement {
   const { t } = useTranslation();

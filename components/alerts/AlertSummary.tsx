@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SectionHeader } from '../common/Section';
-import { showToast } from '../common/Toast';
-
 import { useErrorMessage } from '@/i18n/useErrorMessage';
 import { useMarkAllAlertsReadMutation } from '@/store/alerts/alertsApi';
 import { selectUnreadAlertCount } from '@/store/alerts/selectors';
 import { useAppSelector } from '@/store/hooks';
+
+import { SectionHeader } from '../common/Section';
+import { showToast } from '../common/Toast';
 
 export function AlertSummary(): ReactElement {
   const { t } = useTranslation();

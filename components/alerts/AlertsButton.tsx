@@ -2,14 +2,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { selectUnreadAlertCount } from '@/store/alerts/selectors';
+import { useAppSelector } from '@/store/hooks';
+
 import { CountBadge } from '../common/CountBadge';
 import { IconButton } from '../common/IconButton';
 
 import { useAlertsPolling } from './useAlertsPolling';
-
-import { useAppNavigation } from '@/navigation/useAppNavigation';
-import { selectUnreadAlertCount } from '@/store/alerts/selectors';
-import { useAppSelector } from '@/store/hooks';
 
 export function AlertsButton(): ReactElement {
   const { t } = useTranslation();

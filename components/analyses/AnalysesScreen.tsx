@@ -1,6 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ANALYSIS_KINDS } from '@/domain/analyses';
+import type { ScreenProps } from '@/navigation/routes';
+import { useListAnalysisTypesQuery, useListDocumentsQuery } from '@/store/api/generated/publicApi';
+import { combineQueries } from '@/store/api/queries';
+
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
 import { QueryView } from '../common/QueryView';
@@ -10,11 +15,6 @@ import { ScrollBody } from '../common/ScrollBody';
 
 import { AnalysisDetails } from './AnalysisDetails';
 import { AnalysisTabs } from './AnalysisTabs';
-
-import { ANALYSIS_KINDS } from '@/domain/analyses';
-import type { ScreenProps } from '@/navigation/routes';
-import { useListAnalysisTypesQuery, useListDocumentsQuery } from '@/store/api/generated/publicApi';
-import { combineQueries } from '@/store/api/queries';
 
 export function AnalysesScreen({ navigation, route }: ScreenProps<'Analyses'>): ReactElement {
   const { t } = useTranslation();

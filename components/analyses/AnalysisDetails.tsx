@@ -2,16 +2,16 @@ import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { groupAnalysisDocuments } from '@/domain/analyses';
+import { useLocalize } from '@/i18n/useLanguage';
+import type { AnalysisTypeResponse, DocumentResponse } from '@/store/api/generated/publicApi';
+
 import { Card } from '../common/Card';
 import { Divider } from '../common/Divider';
 import { Notice } from '../common/Notice';
 import { Section } from '../common/Section';
 import { Text } from '../common/Text';
 import { DocumentRow } from '../documents/DocumentRow';
-
-import { groupAnalysisDocuments } from '@/domain/analyses';
-import { useLocalize } from '@/i18n/useLanguage';
-import type { AnalysisTypeResponse, DocumentResponse } from '@/store/api/generated/publicApi';
 
 interface AnalysisDetailsProps {
   analysisType: AnalysisTypeResponse;

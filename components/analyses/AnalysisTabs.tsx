@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
+import type { AnalysisKind } from '@/store/api/generated/publicApi';
+import type { ArtName } from '@/theme/art';
+
 import { ArtDisc } from '../common/Art';
 import { Text } from '../common/Text';
 import { useIsNarrow } from '../common/useIsNarrow';
-
-import type { AnalysisKind } from '@/store/api/generated/publicApi';
-import type { ArtName } from '@/theme/art';
 
 const ART_NAMES: Record<AnalysisKind, ArtName> = {
   soil: 'crops',

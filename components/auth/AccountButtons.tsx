@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../common/Button';
-
 import { useAppNavigation } from '@/navigation/useAppNavigation';
+
+import { Button } from '../common/Button';
 
 interface AccountButtonsProps {
   isOnDark?: boolean;

@@ -1,13 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useAppSelector } from '@/store/hooks';
+import { selectUser } from '@/store/session/sessionSlice';
+
 import { EmptyState } from '../common/EmptyState';
 import { ScrollBody } from '../common/ScrollBody';
 
 import { AccountButtons } from './AccountButtons';
-
-import { useAppSelector } from '@/store/hooks';
-import { selectUser } from '@/store/session/sessionSlice';
 
 const ART_BY_FEATURE = {
   favourites: 'crops',

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+
 import { Button } from '../common/Button';
 import { Text } from '../common/Text';
-
-import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 interface AuthFooterProps {
   question: string;

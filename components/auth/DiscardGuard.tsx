@@ -2,10 +2,10 @@ import { usePreventRemove, type NavigationAction } from '@react-navigation/nativ
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+
 import { Button } from '../common/Button';
 import { Dialog } from '../common/Dialog';
-
-import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 /** Asks before the registration form closes with typed text in it. */
 export function DiscardGuard({ isEnabled }: { isEnabled: boolean }): ReactElement {

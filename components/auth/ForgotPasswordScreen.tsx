@@ -2,16 +2,16 @@ import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { AuthLayout } from './AuthLayout';
-import { ResetCodeForm } from './ResetCodeForm';
-import { SubmitButton } from './SubmitButton';
-import { EmailField } from './fields';
-import { useSubmit } from './useSubmit';
-
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectEmailDraft } from '@/store/session/emailDraftSlice';
 import { selectUser } from '@/store/session/sessionSlice';
 import { requestResetCode } from '@/store/session/sessionThunks';
+
+import { AuthLayout } from './AuthLayout';
+import { EmailField } from './fields';
+import { ResetCodeForm } from './ResetCodeForm';
+import { SubmitButton } from './SubmitButton';
+import { useSubmit } from './useSubmit';
 
 export function ForgotPasswordScreen(): ReactElement {
   const { t } = useTranslation();

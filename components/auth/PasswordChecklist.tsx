@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Tag } from '../common/Tag';
-
 import { checkPassword, PASSWORD_RULES } from '@/domain/credentials';
+
+import { Tag } from '../common/Tag';
 
 export function PasswordChecklist({ password }: { password: string }): ReactElement {
   const { t } = useTranslation();

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import type { Profession } from '@/store/api/generated/publicApi';
+
 import { Chip } from '../common/Chip';
 import { Text } from '../common/Text';
-
-import type { Profession } from '@/store/api/generated/publicApi';
 
 const PROFESSIONS: readonly Profession[] = ['grower', 'technician', 'distributor'];
 

@@ -2,6 +2,13 @@ import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { useLanguage } from '@/i18n/useLanguage';
+import type { RegisterRequest } from '@/store/api/generated/publicApi';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { emailDrafted, selectEmailDraft } from '@/store/session/emailDraftSlice';
+import { selectUser } from '@/store/session/sessionSlice';
+import { register } from '@/store/session/sessionThunks';
+
 import { Card } from '../common/Card';
 import { Divider } from '../common/Divider';
 import { Text } from '../common/Text';
@@ -11,18 +18,11 @@ import { LanguageRow } from '../profile/LanguageRow';
 import { AuthFooter } from './AuthFooter';
 import { AuthLayout } from './AuthLayout';
 import { DiscardGuard } from './DiscardGuard';
+import { buildNextKeyProps, EmailField, NameField, NewPasswordField } from './fields';
 import { ProfessionField } from './ProfessionField';
 import { SubmitButton } from './SubmitButton';
-import { buildNextKeyProps, EmailField, NameField, NewPasswordField } from './fields';
 import { useCloseAuthScreens } from './useCloseAuthScreens';
 import { useSubmit } from './useSubmit';
-
-import { useLanguage } from '@/i18n/useLanguage';
-import type { RegisterRequest } from '@/store/api/generated/publicApi';
-import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { emailDrafted, selectEmailDraft } from '@/store/session/emailDraftSlice';
-import { selectUser } from '@/store/session/sessionSlice';
-import { register } from '@/store/session/sessionThunks';
 
 export function RegisterScreen(): ReactElement {
   const { t } = useTranslation();

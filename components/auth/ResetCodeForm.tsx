@@ -2,19 +2,19 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { isResetCode } from '@/domain/credentials';
+import { useAppDispatch } from '@/store/hooks';
+import { resetPassword } from '@/store/session/sessionThunks';
+
 import { Button } from '../common/Button';
 import { FormTextField } from '../common/FormTextField';
 import { showToast } from '../common/Toast';
 
 import { AuthLayout } from './AuthLayout';
-import { SubmitButton } from './SubmitButton';
 import { buildNextKeyProps, NewPasswordField } from './fields';
+import { SubmitButton } from './SubmitButton';
 import { useCloseAuthScreens } from './useCloseAuthScreens';
 import { useSubmit } from './useSubmit';
-
-import { isResetCode } from '@/domain/credentials';
-import { useAppDispatch } from '@/store/hooks';
-import { resetPassword } from '@/store/session/sessionThunks';
 
 interface ResetCodeFormProps {
   email: string;

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Notice } from '../common/Notice';
-
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { useAppSelector } from '@/store/hooks';
 import { selectIsSessionExpired } from '@/store/session/sessionSlice';
+
+import { Notice } from '../common/Notice';
 
 export function SessionExpiredBanner(): ReactElement | null {
   const { t } = useTranslation();

@@ -2,21 +2,21 @@ import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../common/Button';
-import { SignOutDialog } from '../profile/SignOutDialog';
-
-import { AuthFooter } from './AuthFooter';
-import { AuthLayout } from './AuthLayout';
-import { SubmitButton } from './SubmitButton';
-import { buildNextKeyProps, EmailField, PasswordField } from './fields';
-import { useCloseAuthScreens } from './useCloseAuthScreens';
-import { useSubmit } from './useSubmit';
-
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { emailDrafted, selectEmailDraft } from '@/store/session/emailDraftSlice';
 import { selectIsSessionExpired, selectUser } from '@/store/session/sessionSlice';
 import { signIn } from '@/store/session/sessionThunks';
+
+import { Button } from '../common/Button';
+import { SignOutDialog } from '../profile/SignOutDialog';
+
+import { AuthFooter } from './AuthFooter';
+import { AuthLayout } from './AuthLayout';
+import { buildNextKeyProps, EmailField, PasswordField } from './fields';
+import { SubmitButton } from './SubmitButton';
+import { useCloseAuthScreens } from './useCloseAuthScreens';
+import { useSubmit } from './useSubmit';
 
 /** After an expiry the email is fixed, because the phone still holds that account's outbox. */
 export function SignInScreen(): ReactElement {

@@ -3,6 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { LANGUAGE_NAMES } from '@/domain/language';
+import { useLanguage } from '@/i18n/useLanguage';
+import { useAppDispatch } from '@/store/hooks';
+import { guestModeChosen } from '@/store/session/sessionSlice';
+
 import { Button } from '../common/Button';
 import { Icon } from '../common/Icon';
 import { Logo } from '../common/Logo';
@@ -12,11 +17,6 @@ import { LanguageSheet } from '../profile/LanguageSheet';
 
 import { AccountButtons } from './AccountButtons';
 import { Landscape } from './Landscape';
-
-import { LANGUAGE_NAMES } from '@/domain/language';
-import { useLanguage } from '@/i18n/useLanguage';
-import { useAppDispatch } from '@/store/hooks';
-import { guestModeChosen } from '@/store/session/sessionSlice';
 
 export function WelcomeScreen(): ReactElement {
   const { t } = useTranslation();

@@ -4,11 +4,6 @@ import { useWatch, type Control, type FieldPathByValue, type FieldValues } from 
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { FormTextField } from '../common/FormTextField';
-import type { TextFieldProps } from '../common/TextField';
-
-import { PasswordChecklist } from './PasswordChecklist';
-
 import {
   countCharacters,
   isEmailAddress,
@@ -16,6 +11,11 @@ import {
   MAX_NAME_LENGTH,
   MAX_PASSWORD_LENGTH,
 } from '@/domain/credentials';
+
+import { FormTextField } from '../common/FormTextField';
+import type { TextFieldProps } from '../common/TextField';
+
+import { PasswordChecklist } from './PasswordChecklist';
 
 interface FieldProps<Values extends FieldValues> extends Partial<TextFieldProps> {
   control: Control<Values>;

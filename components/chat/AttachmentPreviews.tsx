@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, View } from 'react-native';
 
+import type { Attachment } from '@/store/outbox/types';
+
 import { Icon } from '../common/Icon';
 
 import { AttachmentThumbnail } from './MediaThumbnail';
-
-import type { Attachment } from '@/store/outbox/types';
 
 interface AttachmentPreviewsProps {
   attachments: Attachment[];

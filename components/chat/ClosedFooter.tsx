@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+
 import { Button } from '../common/Button';
 import { Notice } from '../common/Notice';
 import { useIsRepresentative } from '../representative/useIsRepresentative';
-
-import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 /** Takes the composer's position in a read-only conversation. */
 export function ClosedFooter(): ReactElement {

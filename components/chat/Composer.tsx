@@ -2,6 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, TextInput, View } from 'react-native';
 
+import { countCharacters, MAX_PHOTO_COUNT, MAX_TEXT_LENGTH } from '@/domain/messageLimits';
+import { useFormat } from '@/i18n/useFormat';
+import type { Destination } from '@/store/outbox/types';
+import { colors } from '@/theme';
+
 import { IconButton } from '../common/IconButton';
 import { Notice } from '../common/Notice';
 import { Text } from '../common/Text';
@@ -11,11 +16,6 @@ import { useMediaCapture } from '../media/useMediaCapture';
 import { AttachmentPreviews } from './AttachmentPreviews';
 import { useChatErrorMessage } from './useChatErrorMessage';
 import { useDraft } from './useDraft';
-
-import { countCharacters, MAX_PHOTO_COUNT, MAX_TEXT_LENGTH } from '@/domain/messageLimits';
-import { useFormat } from '@/i18n/useFormat';
-import type { Destination } from '@/store/outbox/types';
-import { colors } from '@/theme';
 
 const COUNTER_THRESHOLD = MAX_TEXT_LENGTH - 200;
 /** Longer text gets the full width, above the buttons. */

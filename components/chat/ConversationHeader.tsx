@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+
 import { Avatar } from '../common/Avatar';
 import { BackButton } from '../common/BackButton';
 import { IconButton } from '../common/IconButton';
@@ -10,8 +12,6 @@ import { Text } from '../common/Text';
 import { useIsNarrow } from '../common/useIsNarrow';
 
 import type { OtherParty } from './useOtherParty';
-
-import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 interface ConversationHeaderProps {
   party: OtherParty;

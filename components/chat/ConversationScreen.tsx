@@ -2,6 +2,14 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { ScreenProps } from '@/navigation/routes';
+import { getErrorCode } from '@/store/api/errors';
+import { useGetConversationQuery, type UserResponse } from '@/store/api/generated/accountApi';
+import { selectLastConversationId } from '@/store/chat/chatSlice';
+import { useAppSelector } from '@/store/hooks';
+import { selectLocation } from '@/store/location/locationSlice';
+import { selectUser } from '@/store/session/sessionSlice';
+
 import { AccountRequired } from '../auth/AccountRequired';
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
@@ -13,14 +21,6 @@ import { WithdrawnState } from '../common/WithdrawnState';
 import { ConversationView } from './ConversationView';
 import { buildDestination, findCurrentConversationId } from './destination';
 import { useConversations } from './useConversations';
-
-import type { ScreenProps } from '@/navigation/routes';
-import { getErrorCode } from '@/store/api/errors';
-import { useGetConversationQuery, type UserResponse } from '@/store/api/generated/accountApi';
-import { selectLastConversationId } from '@/store/chat/chatSlice';
-import { useAppSelector } from '@/store/hooks';
-import { selectLocation } from '@/store/location/locationSlice';
-import { selectUser } from '@/store/session/sessionSlice';
 
 const NOT_FOUND_CODES = ['conversation_not_found', 'invalid_request'];
 

@@ -4,6 +4,12 @@ import { View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import type { ConversationResponse, UserResponse } from '@/store/api/generated/accountApi';
+import { useAppSelector } from '@/store/hooks';
+import { selectLocation } from '@/store/location/locationSlice';
+import { selectIsOnline } from '@/store/network/networkSlice';
+import type { Destination } from '@/store/outbox/types';
+
 import { SessionExpiredBanner } from '../auth/SessionExpiredBanner';
 import { Notice } from '../common/Notice';
 
@@ -12,12 +18,6 @@ import { Composer } from './Composer';
 import { ConversationHeader } from './ConversationHeader';
 import { ThreadContent } from './ThreadContent';
 import { useOtherParty } from './useOtherParty';
-
-import type { ConversationResponse, UserResponse } from '@/store/api/generated/accountApi';
-import { useAppSelector } from '@/store/hooks';
-import { selectLocation } from '@/store/location/locationSlice';
-import { selectIsOnline } from '@/store/network/networkSlice';
-import type { Destination } from '@/store/outbox/types';
 
 const FOOTER_PADDING = 12;
 

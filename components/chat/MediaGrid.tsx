@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
-import { AttachmentThumbnail, formatDuration, StoredThumbnail } from './MediaThumbnail';
-
 import type { MediaResponse } from '@/store/api/generated/accountApi';
 import type { Attachment } from '@/store/outbox/types';
+
+import { AttachmentThumbnail, formatDuration, StoredThumbnail } from './MediaThumbnail';
 
 /** The item indexes in each row, by item count. */
 const ROW_LAYOUTS: Record<number, number[][]> = {

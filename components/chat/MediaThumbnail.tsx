@@ -3,15 +3,15 @@ import moment from 'moment';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '../common/Icon';
-import { Text } from '../common/Text';
-
-import { useAttachmentUri, usePrivateImageSource } from './useMediaSource';
-
 import type { MediaResponse, MediaType } from '@/store/api/generated/accountApi';
 import { useAppSelector } from '@/store/hooks';
 import { selectIsOnline } from '@/store/network/networkSlice';
 import type { Attachment } from '@/store/outbox/types';
+
+import { Icon } from '../common/Icon';
+import { Text } from '../common/Text';
+
+import { useAttachmentUri, usePrivateImageSource } from './useMediaSource';
 
 interface ThumbnailProps {
   type: MediaType;

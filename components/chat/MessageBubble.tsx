@@ -1,11 +1,11 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { shadows } from '@/theme';
+
 import { Text } from '../common/Text';
 
 import { MediaGrid } from './MediaGrid';
-
-import { shadows } from '@/theme';
 
 interface MessageBubbleProps {
   isOwn: boolean;

@@ -3,6 +3,9 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useAppDispatch } from '@/store/hooks';
+import { messageDeleted } from '@/store/outbox/outboxSlice';
+
 import { Button } from '../common/Button';
 import { Dialog } from '../common/Dialog';
 import { IconButton } from '../common/IconButton';
@@ -12,9 +15,6 @@ import type { TimelineItem } from './timeline';
 import { useMediaViewer } from './useMediaViewer';
 import { useStickToEnd } from './useStickToEnd';
 import type { EarlierMessages } from './useThread';
-
-import { useAppDispatch } from '@/store/hooks';
-import { messageDeleted } from '@/store/outbox/outboxSlice';
 
 const CHAT_SCROLLING = {
   startRenderingFromBottom: true,

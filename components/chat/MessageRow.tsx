@@ -3,16 +3,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useFormat } from '@/i18n/useFormat';
+import { useAppSelector } from '@/store/hooks';
+import { selectUser } from '@/store/session/sessionSlice';
+
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
 
 import { MessageBubble } from './MessageBubble';
-import { UnsentStatus } from './UnsentStatus';
 import type { TimelineItem } from './timeline';
-
-import { useFormat } from '@/i18n/useFormat';
-import { useAppSelector } from '@/store/hooks';
-import { selectUser } from '@/store/session/sessionSlice';
+import { UnsentStatus } from './UnsentStatus';
 
 interface MessageRowProps {
   item: TimelineItem;

@@ -2,6 +2,13 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
+import type { ConversationResponse } from '@/store/api/generated/accountApi';
+import { useAppSelector } from '@/store/hooks';
+import { selectIsOnline } from '@/store/network/networkSlice';
+import { selectOutboxMessages } from '@/store/outbox/selectors';
+import type { Destination } from '@/store/outbox/types';
+import { selectIsSessionExpired } from '@/store/session/sessionSlice';
+
 import { EmptyState } from '../common/EmptyState';
 import { RetryBanner } from '../common/RetryBanner';
 
@@ -10,13 +17,6 @@ import { ThreadSkeleton } from './ThreadSkeleton';
 import { buildTimeline } from './timeline';
 import type { OtherParty } from './useOtherParty';
 import { useThread } from './useThread';
-
-import type { ConversationResponse } from '@/store/api/generated/accountApi';
-import { useAppSelector } from '@/store/hooks';
-import { selectIsOnline } from '@/store/network/networkSlice';
-import { selectOutboxMessages } from '@/store/outbox/selectors';
-import type { Destination } from '@/store/outbox/types';
-import { selectIsSessionExpired } from '@/store/session/sessionSlice';
 
 interface ThreadContentProps {
   destination: Destination;

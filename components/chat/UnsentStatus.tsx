@@ -3,17 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Bar as ProgressBar } from 'react-native-progress';
 
-import { Icon } from '../common/Icon';
-import { IconButton } from '../common/IconButton';
-import { Text } from '../common/Text';
-
-import { useChatErrorMessage } from './useChatErrorMessage';
-
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { messageRetried, messageReturnedToDraft } from '@/store/outbox/outboxSlice';
 import { selectUploadFraction } from '@/store/outbox/selectors';
 import type { OutboxMessage } from '@/store/outbox/types';
 import { colors } from '@/theme';
+
+import { Icon } from '../common/Icon';
+import { IconButton } from '../common/IconButton';
+import { Text } from '../common/Text';
+
+import { useChatErrorMessage } from './useChatErrorMessage';
 
 interface UnsentStatusProps {
   message: OutboxMessage;

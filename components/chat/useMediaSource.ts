@@ -1,8 +1,8 @@
 import type { ImageSource } from 'expo-image';
 import { useEffect, useMemo, useState } from 'react';
 
-import { useServices } from '@/services/ServicesContext';
 import { resolveUrl } from '@/services/apiConnection';
+import { useServices } from '@/services/ServicesContext';
 import { useAppSelector } from '@/store/hooks';
 import { selectToken } from '@/store/session/sessionSlice';
 

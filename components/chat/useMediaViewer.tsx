@@ -1,15 +1,15 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { showToast } from '../common/Toast';
-import { ImageViewer } from '../media/ImageViewer';
-
-import type { TimelineItem } from './timeline';
-
 import { useErrorMessage } from '@/i18n/useErrorMessage';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { fetchSignedUrls, getAttachmentUrls, type MediaUrls } from '@/store/chat/mediaUrls';
 import { useAppDispatch } from '@/store/hooks';
+
+import { showToast } from '../common/Toast';
+import { ImageViewer } from '../media/ImageViewer';
+
+import type { TimelineItem } from './timeline';
 
 interface MediaViewer {
   /** Shows the message's photos, or plays its video, on the full screen. */

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
+import { useLocalize } from '@/i18n/useLanguage';
+import type { ConversationResponse } from '@/store/api/generated/accountApi';
+
 import { useGrowerDescription } from '../representative/inbox/useGrowerDescription';
 import { useIsRepresentative } from '../representative/useIsRepresentative';
 import { useRegionContact } from '../representative/useRegionContact';
-
-import { useLocalize } from '@/i18n/useLanguage';
-import type { ConversationResponse } from '@/store/api/generated/accountApi';
 
 export interface OtherParty {
   /** `team` stands for the default inbox before anyone has taken the conversation. */

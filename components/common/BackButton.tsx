@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton, type IconButtonProps } from './IconButton';
-
 import { useGoBack } from '@/navigation/useGoBack';
+
+import { IconButton, type IconButtonProps } from './IconButton';
 
 type BackButtonProps = Partial<Pick<IconButtonProps, 'surface' | 'onPress'>>;
 

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 
+import type { Query } from '@/store/api/queries';
+
 import { QueryView } from './QueryView';
 import { Screen } from './Screen';
 import { ScreenHeader } from './ScreenHeader';
 import { ScrollBody } from './ScrollBody';
 import { Skeleton } from './Skeleton';
 import { WithdrawnState } from './WithdrawnState';
-
-import type { Query } from '@/store/api/queries';
 
 interface MissingRecordScreenProps {
   title: string;

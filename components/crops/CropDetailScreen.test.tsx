@@ -91,14 +91,11 @@ describe('irrigation', () => {
 
 describe('nutrients', () => {
   async function openNutrients() {
-    const { name } = buildCrop();
     environment.catalogue.crops = [
       buildCrop({
         extractionBasis: 'uptake',
-        yieldName: { ...name, en: 'olives' },
-        nutrients: [
-          { nutrient: 'K2O', role: { ...name, en: 'Builds oil.' }, extractionKgPerT: 20 },
-        ],
+        yieldName: { en: 'olives' },
+        nutrients: [{ nutrient: 'K2O', role: { en: 'Builds oil.' }, extractionKgPerT: 20 }],
       }),
     ];
     await renderApp(environment, 'crops/olive');

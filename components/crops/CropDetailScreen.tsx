@@ -2,6 +2,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useLocalize } from '@/i18n/useLanguage';
+import type { ScreenProps } from '@/navigation/routes';
+import {
+  useListCropsQuery,
+  useListDisordersQuery,
+  useListProductsQuery,
+  type IrrigationMode,
+} from '@/store/api/generated/publicApi';
+import { combineQueries } from '@/store/api/queries';
+
 import { DetailLayout } from '../common/DetailLayout';
 import { MissingRecordScreen } from '../common/MissingRecordScreen';
 import { QueryView } from '../common/QueryView';
@@ -16,16 +26,6 @@ import { useRegionRecommendations } from '../recommendations/useRegionRecommenda
 
 import { CropHeader } from './CropHeader';
 import { getCropTint } from './getCropTint';
-
-import { useLocalize } from '@/i18n/useLanguage';
-import type { ScreenProps } from '@/navigation/routes';
-import {
-  useListCropsQuery,
-  useListDisordersQuery,
-  useListProductsQuery,
-  type IrrigationMode,
-} from '@/store/api/generated/publicApi';
-import { combineQueries } from '@/store/api/queries';
 
 const TABS = ['recommendation', 'nutrients', 'disorders'] as const;
 

@@ -2,16 +2,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
+import { useLocalize } from '@/i18n/useLanguage';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import type { CropResponse } from '@/store/api/generated/publicApi';
+
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
 import { useIsNarrow } from '../common/useIsNarrow';
 import { useCurrentRegion } from '../location/useCurrentRegion';
 
 import { CropImage } from './CropImage';
-
-import { useLocalize } from '@/i18n/useLanguage';
-import { useAppNavigation } from '@/navigation/useAppNavigation';
-import type { CropResponse } from '@/store/api/generated/publicApi';
 
 export function CropHeader({ crop }: { crop: CropResponse }): ReactElement {
   const { t } = useTranslation();

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
+import type { CropResponse } from '@/store/api/generated/publicApi';
+
 import { Art } from '../common/Art';
 import { RemoteImage } from '../common/RemoteImage';
-
-import type { CropResponse } from '@/store/api/generated/publicApi';
 
 interface CropImageProps {
   crop: Pick<CropResponse, 'imageUrl'>;

@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { useLocalize } from '@/i18n/useLanguage';
+import type { CropResponse } from '@/store/api/generated/publicApi';
+
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
 import { useIsNarrow } from '../common/useIsNarrow';
 
 import { CropImage } from './CropImage';
 import { getCropTint } from './getCropTint';
-
-import { useLocalize } from '@/i18n/useLanguage';
-import type { CropResponse } from '@/store/api/generated/publicApi';
 
 interface CropTileProps {
   crop: CropResponse;

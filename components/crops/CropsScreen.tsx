@@ -3,6 +3,12 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { createTextSearch } from '@/domain/textSearch';
+import { useLocalize } from '@/i18n/useLanguage';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { useListCropsQuery } from '@/store/api/generated/publicApi';
+import { sizes } from '@/theme';
+
 import { CatalogueEmptyState } from '../common/CatalogueEmptyState';
 import { QueryView } from '../common/QueryView';
 import { Screen } from '../common/Screen';
@@ -13,12 +19,6 @@ import { usePullToRefresh } from '../common/usePullToRefresh';
 
 import { CropTile } from './CropTile';
 import { useSortedCrops } from './useSortedCrops';
-
-import { createTextSearch } from '@/domain/textSearch';
-import { useLocalize } from '@/i18n/useLanguage';
-import { useAppNavigation } from '@/navigation/useAppNavigation';
-import { useListCropsQuery } from '@/store/api/generated/publicApi';
-import { sizes } from '@/theme';
 
 const COLUMN_COUNT = 3;
 const TILE_MARGIN = 5;

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { ScreenProps } from '@/navigation/routes';
+import { useListDisordersQuery } from '@/store/api/generated/publicApi';
+
 import { QueryView } from '../common/QueryView';
 import { Screen } from '../common/Screen';
 import { ScreenHeader } from '../common/ScreenHeader';
 
 import { Comparison } from './compare/Comparison';
-
-import type { ScreenProps } from '@/navigation/routes';
-import { useListDisordersQuery } from '@/store/api/generated/publicApi';
 
 export function CompareScreen({ route: { params } }: ScreenProps<'Compare'>): ReactElement {
   const { t } = useTranslation();

@@ -2,17 +2,17 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Notice } from '../common/Notice';
-import { Skeleton } from '../common/Skeleton';
-
-import { CorrectiveProductCard } from './CorrectiveProductCard';
-
 import { canLinkProduct } from '@/domain/disorders';
 import {
   useListNutrientsQuery,
   useListProductsQuery,
   type DisorderResponse,
 } from '@/store/api/generated/publicApi';
+
+import { Notice } from '../common/Notice';
+import { Skeleton } from '../common/Skeleton';
+
+import { CorrectiveProductCard } from './CorrectiveProductCard';
 
 /** The corrective product, or why there is none. The rest of the screen does not wait for it. */
 export function Correction({ disorder }: { disorder: DisorderResponse }): ReactElement | null {

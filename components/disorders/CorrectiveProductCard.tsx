@@ -2,14 +2,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
-import { Icon } from '../common/Icon';
-import { Text } from '../common/Text';
-import { ProductPack } from '../products/ProductPack';
-
 import { formatComposition } from '@/domain/productGrade';
 import { useLanguage } from '@/i18n/useLanguage';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import type { ProductResponse } from '@/store/api/generated/publicApi';
+
+import { Icon } from '../common/Icon';
+import { Text } from '../common/Text';
+import { ProductPack } from '../products/ProductPack';
 
 export function CorrectiveProductCard({ product }: { product: ProductResponse }): ReactElement {
   const { t } = useTranslation();

@@ -2,17 +2,17 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { SearchField, useSearchQuery } from '../common/SearchField';
-import { Text } from '../common/Text';
-import { CropTile } from '../crops/CropTile';
-
-import { FieldLabel } from './FieldLabel';
-
 import { createTextSearch, sortByText } from '@/domain/textSearch';
 import { useLocalize } from '@/i18n/useLanguage';
 import type { CropResponse } from '@/store/api/generated/publicApi';
 import { selectFavouriteCropIds } from '@/store/favourites/selectors';
 import { useAppSelector } from '@/store/hooks';
+
+import { SearchField, useSearchQuery } from '../common/SearchField';
+import { Text } from '../common/Text';
+import { CropTile } from '../crops/CropTile';
+
+import { FieldLabel } from './FieldLabel';
 
 interface CropChooserProps {
   crops: CropResponse[];

@@ -2,6 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { useListDisordersQuery, type DisorderResponse } from '@/store/api/generated/publicApi';
+
 import { Button } from '../common/Button';
 import { QueryView } from '../common/QueryView';
 import { Section } from '../common/Section';
@@ -9,9 +12,6 @@ import { Section } from '../common/Section';
 import { DisorderCard } from './DisorderCard';
 import { NoDisordersState } from './NoDisordersState';
 import { useGridColumnCount } from './useGridColumnCount';
-
-import { useAppNavigation } from '@/navigation/useAppNavigation';
-import { useListDisordersQuery, type DisorderResponse } from '@/store/api/generated/publicApi';
 
 const KINDS = ['deficiency', 'toxicity'] as const;
 

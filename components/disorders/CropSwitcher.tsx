@@ -2,6 +2,9 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
 
+import { useLocalize } from '@/i18n/useLanguage';
+import type { CropResponse } from '@/store/api/generated/publicApi';
+
 import { Icon } from '../common/Icon';
 import { Sheet } from '../common/Sheet';
 import { Text } from '../common/Text';
@@ -9,9 +12,6 @@ import { CropImage } from '../crops/CropImage';
 import { getCropTint } from '../crops/getCropTint';
 
 import { CropChooser } from './CropChooser';
-
-import { useLocalize } from '@/i18n/useLanguage';
-import type { CropResponse } from '@/store/api/generated/publicApi';
 
 interface CropSwitcherProps {
   crop: CropResponse;

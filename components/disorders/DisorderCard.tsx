@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import type { DisorderResponse } from '@/store/api/generated/publicApi';
+
 import { Card } from '../common/Card';
 import { useIsNarrow } from '../common/useIsNarrow';
 
 import { DisorderLabel } from './DisorderLabel';
 import { DisorderThumbnail } from './DisorderThumbnail';
 import { useOpenDisorder } from './useOpenDisorder';
-
-import type { DisorderResponse } from '@/store/api/generated/publicApi';
 
 /** A grid cell that opens Disorder Detail. */
 export function DisorderCard({ disorder }: { disorder: DisorderResponse }): ReactElement {

@@ -2,6 +2,11 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, ScrollView, View } from 'react-native';
 
+import { listSimilarDisorders } from '@/domain/disorders';
+import { useLocalize } from '@/i18n/useLanguage';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import type { DisorderResponse } from '@/store/api/generated/publicApi';
+
 import { Section } from '../common/Section';
 import { Text } from '../common/Text';
 import { usePullToRefresh } from '../common/usePullToRefresh';
@@ -16,11 +21,6 @@ import { LeafAnalysisCard } from './LeafAnalysisCard';
 import { SimilarDisorderRow } from './SimilarDisorderRow';
 import { useAskRepresentative } from './useAskRepresentative';
 import { useDisorderName } from './useDisorderName';
-
-import { listSimilarDisorders } from '@/domain/disorders';
-import { useLocalize } from '@/i18n/useLanguage';
-import { useAppNavigation } from '@/navigation/useAppNavigation';
-import type { DisorderResponse } from '@/store/api/generated/publicApi';
 
 /** The scroll offset past which the top bar is opaque, before any text passes under it. */
 const OPAQUE_BAR_OFFSET = 140;

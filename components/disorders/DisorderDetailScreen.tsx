@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import type { ScreenProps } from '@/navigation/routes';
+import { useListDisordersQuery } from '@/store/api/generated/publicApi';
+
 import { BackButton } from '../common/BackButton';
 import { QueryView } from '../common/QueryView';
 import { Screen } from '../common/Screen';
 import { WithdrawnState } from '../common/WithdrawnState';
 
 import { DisorderDetail } from './DisorderDetail';
-
-import type { ScreenProps } from '@/navigation/routes';
-import { useListDisordersQuery } from '@/store/api/generated/publicApi';
 
 export function DisorderDetailScreen({ route }: ScreenProps<'DisorderDetail'>): ReactElement {
   const { cropId, disorderId } = route.params;

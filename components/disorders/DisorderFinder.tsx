@@ -3,6 +3,13 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { filterDisorders, sortSymptomsByFrequency, type DisorderFilter } from '@/domain/identifier';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import type { DisorderResponse } from '@/store/api/generated/publicApi';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { filterChanged, selectDisorderFilter } from '@/store/identifier/identifierSlice';
+import { sizes } from '@/theme';
+
 import { Button } from '../common/Button';
 import { SectionHeader } from '../common/Section';
 import { useBottomPadding } from '../common/useBottomPadding';
@@ -15,13 +22,6 @@ import { LeafAnalysisCard } from './LeafAnalysisCard';
 import { NoMatchesState } from './NoMatchesState';
 import { useAskRepresentative } from './useAskRepresentative';
 import { useGridColumnCount } from './useGridColumnCount';
-
-import { filterDisorders, sortSymptomsByFrequency, type DisorderFilter } from '@/domain/identifier';
-import { useAppNavigation } from '@/navigation/useAppNavigation';
-import type { DisorderResponse } from '@/store/api/generated/publicApi';
-import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { filterChanged, selectDisorderFilter } from '@/store/identifier/identifierSlice';
-import { sizes } from '@/theme';
 
 /** The padding that each DisorderCard has around it. */
 const CELL_PADDING = 6;

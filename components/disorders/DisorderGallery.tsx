@@ -2,15 +2,15 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
+import { useLocalize } from '@/i18n/useLanguage';
+import type { DisorderResponse } from '@/store/api/generated/publicApi';
+
 import { Text } from '../common/Text';
 import { ImageGallery } from '../media/ImageGallery';
 
 import { FullScreenButton } from './FullScreenButton';
 import { MissingImage } from './MissingImage';
 import { useGalleryImages } from './useGalleryImages';
-
-import { useLocalize } from '@/i18n/useLanguage';
-import type { DisorderResponse } from '@/store/api/generated/publicApi';
 
 const MAX_HEIGHT_RATIO = 0.44;
 const EMPTY_HEIGHT = 200;

@@ -2,14 +2,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useLocalize } from '@/i18n/useLanguage';
+import { useListCropsQuery, type DisorderResponse } from '@/store/api/generated/publicApi';
+
 import { Text } from '../common/Text';
 import { useIsNarrow } from '../common/useIsNarrow';
 import { NutrientBadge } from '../nutrients/NutrientBadge';
 
 import { useDisorderName } from './useDisorderName';
-
-import { useLocalize } from '@/i18n/useLanguage';
-import { useListCropsQuery, type DisorderResponse } from '@/store/api/generated/publicApi';
 
 export function DisorderHeading({ disorder }: { disorder: DisorderResponse }): ReactElement {
   const { t } = useTranslation();

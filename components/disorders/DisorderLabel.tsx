@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import type { DisorderResponse } from '@/store/api/generated/publicApi';
+
 import { Text } from '../common/Text';
 import { NutrientBadge } from '../nutrients/NutrientBadge';
 
 import { useDisorderNutrientName } from './useDisorderName';
-
-import type { DisorderResponse } from '@/store/api/generated/publicApi';
 
 interface DisorderLabelProps {
   disorder: DisorderResponse;

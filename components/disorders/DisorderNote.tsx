@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Icon, type IconName } from '../common/Icon';
-import { IconTile } from '../common/IconTile';
-import { Text } from '../common/Text';
-
 import { useLocalize } from '@/i18n/useLanguage';
 import type { DisorderResponse } from '@/store/api/generated/publicApi';
 import { getTintColor, type Hue } from '@/theme';
+
+import { Icon, type IconName } from '../common/Icon';
+import { IconTile } from '../common/IconTile';
+import { Text } from '../common/Text';
 
 const NOTES = {
   managementAdvice: { icon: 'construct-outline', hue: 'primary' },

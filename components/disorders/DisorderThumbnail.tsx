@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
+import type { DisorderResponse } from '@/store/api/generated/publicApi';
+
 import { RemoteImage } from '../common/RemoteImage';
 
 import { OrganPictogram } from './OrganPictogram';
-
-import type { DisorderResponse } from '@/store/api/generated/publicApi';
 
 interface DisorderThumbnailProps {
   disorder: DisorderResponse;

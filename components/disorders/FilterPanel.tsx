@@ -2,12 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
-import { Chip } from '../common/Chip';
-
-import { FieldLabel } from './FieldLabel';
-import { OrganOption } from './OrganOption';
-import { useGridColumnCount } from './useGridColumnCount';
-
 import {
   ORGANS,
   toggleOrgan,
@@ -16,6 +10,12 @@ import {
   type FilterResult,
 } from '@/domain/identifier';
 import type { Symptom } from '@/store/api/generated/publicApi';
+
+import { Chip } from '../common/Chip';
+
+import { FieldLabel } from './FieldLabel';
+import { OrganOption } from './OrganOption';
+import { useGridColumnCount } from './useGridColumnCount';
 
 interface FilterPanelProps {
   /** In display order, which must not depend on `filter`. */

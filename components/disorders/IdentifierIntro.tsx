@@ -2,6 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import type { CropResponse } from '@/store/api/generated/publicApi';
+
 import { Art } from '../common/Art';
 import { EmptyState } from '../common/EmptyState';
 import { ScrollBody } from '../common/ScrollBody';
@@ -11,9 +14,6 @@ import { useIsNarrow } from '../common/useIsNarrow';
 
 import { AskRepresentativeButton } from './AskRepresentativeButton';
 import { CropChooser } from './CropChooser';
-
-import { useAppNavigation } from '@/navigation/useAppNavigation';
-import type { CropResponse } from '@/store/api/generated/publicApi';
 
 interface IdentifierIntroProps {
   crops: CropResponse[];

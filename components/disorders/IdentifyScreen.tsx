@@ -3,6 +3,11 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { TabParamList } from '@/navigation/routes';
+import { useListCropsQuery, useListDisordersQuery } from '@/store/api/generated/publicApi';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { cropChosen, selectIdentifierCropId } from '@/store/identifier/identifierSlice';
+
 import { QueryView } from '../common/QueryView';
 import { Screen } from '../common/Screen';
 import { TabHeader } from '../common/ScreenHeader';
@@ -13,11 +18,6 @@ import { DisorderFinder } from './DisorderFinder';
 import { IdentifierIntro } from './IdentifierIntro';
 import { NoDisordersState } from './NoDisordersState';
 import { useGridColumnCount } from './useGridColumnCount';
-
-import type { TabParamList } from '@/navigation/routes';
-import { useListCropsQuery, useListDisordersQuery } from '@/store/api/generated/publicApi';
-import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { cropChosen, selectIdentifierCropId } from '@/store/identifier/identifierSlice';
 
 export function IdentifyScreen({
   navigation,

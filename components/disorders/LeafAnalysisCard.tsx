@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+
 import { ArtDisc } from '../common/Art';
 import { Text } from '../common/Text';
-
-import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 /** Says that a match is not a diagnosis, and opens the plant analysis. */
 export function LeafAnalysisCard(): ReactElement {

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import type { DisorderResponse } from '@/store/api/generated/publicApi';
+
 import { Text } from '../common/Text';
 
 import { OrganPictogram } from './OrganPictogram';
-
-import type { DisorderResponse } from '@/store/api/generated/publicApi';
 
 /** Fills the gallery of a disorder that has no images. */
 export function MissingImage({ disorder }: { disorder: DisorderResponse }): ReactElement {

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { EMPTY_FILTER, listFilterRemovals, type DisorderFilter } from '@/domain/identifier';
+import type { DisorderResponse } from '@/store/api/generated/publicApi';
+
 import { ArtDisc } from '../common/Art';
 import { Button } from '../common/Button';
 import { Text } from '../common/Text';
-
-import { EMPTY_FILTER, listFilterRemovals, type DisorderFilter } from '@/domain/identifier';
-import type { DisorderResponse } from '@/store/api/generated/publicApi';
 
 interface NoMatchesStateProps {
   disorders: DisorderResponse[];

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
+import type { Organ } from '@/store/api/generated/publicApi';
+
 import { Text } from '../common/Text';
 
 import { OrganPictogram } from './OrganPictogram';
-
-import type { Organ } from '@/store/api/generated/publicApi';
 
 interface OrganOptionProps {
   organ: Organ;

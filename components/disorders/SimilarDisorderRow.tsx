@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
 
+import type { DisorderResponse } from '@/store/api/generated/publicApi';
+
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
@@ -11,8 +13,6 @@ import { DisorderLabel } from './DisorderLabel';
 import { DisorderThumbnail } from './DisorderThumbnail';
 import { useDisorderName } from './useDisorderName';
 import { useOpenDisorder } from './useOpenDisorder';
-
-import type { DisorderResponse } from '@/store/api/generated/publicApi';
 
 interface SimilarDisorderRowProps {
   disorder: DisorderResponse;

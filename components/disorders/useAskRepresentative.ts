@@ -1,7 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { useDisorderName } from './useDisorderName';
-
 import { EMPTY_FILTER, filterDisorders, isFilterEmpty } from '@/domain/identifier';
 import { useLocalize } from '@/i18n/useLanguage';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
@@ -12,6 +10,8 @@ import {
 } from '@/store/api/generated/publicApi';
 import { useAppSelector } from '@/store/hooks';
 import { selectDisorderFilter } from '@/store/identifier/identifierSlice';
+
+import { useDisorderName } from './useDisorderName';
 
 const MAX_SHORTLIST_LENGTH = 8;
 

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { useNutrientLabels } from '../nutrients/useNutrientLabels';
-
 import { SALINITY } from '@/domain/disorders';
 import type { DisorderResponse } from '@/store/api/generated/publicApi';
+
+import { useNutrientLabels } from '../nutrients/useNutrientLabels';
 
 type GetName = (disorder: Pick<DisorderResponse, 'kind' | 'nutrient'>) => string;
 

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
+import { useLocalize } from '@/i18n/useLanguage';
+import type { DisorderResponse } from '@/store/api/generated/publicApi';
+
 import type { GalleryImage } from '../media/ZoomableImage';
 
 import { useDisorderName } from './useDisorderName';
-
-import { useLocalize } from '@/i18n/useLanguage';
-import type { DisorderResponse } from '@/store/api/generated/publicApi';
 
 /** The disorder's images, each captioned with the disorder's name, its caption and its credit. */
 export function useGalleryImages(disorder: DisorderResponse): GalleryImage[] {

@@ -1,15 +1,15 @@
 import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { createTextSearch } from '@/domain/textSearch';
+import { useLocalize } from '@/i18n/useLanguage';
+import { useListCropsQuery } from '@/store/api/generated/publicApi';
+
 import type { SearchQuery } from '../common/SearchField';
 import { CropTile } from '../crops/CropTile';
 import { useSortedCrops } from '../crops/useSortedCrops';
 
 import { PickerList } from './PickerList';
-
-import { createTextSearch } from '@/domain/textSearch';
-import { useLocalize } from '@/i18n/useLanguage';
-import { useListCropsQuery } from '@/store/api/generated/publicApi';
 
 export function CropPicker({ search }: { search: SearchQuery }): ReactElement {
   const localize = useLocalize();

@@ -1,16 +1,16 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { FavouriteKind } from '@/store/favourites/favouritesSlice';
+import { useAppSelector } from '@/store/hooks';
+import { selectUser } from '@/store/session/sessionSlice';
+
 import { AccountButtons } from '../auth/AccountButtons';
 import { Button } from '../common/Button';
 import { Dialog } from '../common/Dialog';
 import { IconButton } from '../common/IconButton';
 
 import { useFavourites } from './useFavourites';
-
-import type { FavouriteKind } from '@/store/favourites/favouritesSlice';
-import { useAppSelector } from '@/store/hooks';
-import { selectUser } from '@/store/session/sessionSlice';
 
 interface FavouriteButtonProps {
   kind: FavouriteKind;

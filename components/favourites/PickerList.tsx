@@ -2,6 +2,9 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { Query } from '@/store/api/queries';
+import type { FavouriteKind } from '@/store/favourites/favouritesSlice';
+
 import { CatalogueEmptyState } from '../common/CatalogueEmptyState';
 import { QueryView } from '../common/QueryView';
 import type { SearchQuery } from '../common/SearchField';
@@ -9,9 +12,6 @@ import { Text } from '../common/Text';
 import { usePullToRefresh } from '../common/usePullToRefresh';
 
 import { useFavourites } from './useFavourites';
-
-import type { Query } from '@/store/api/queries';
-import type { FavouriteKind } from '@/store/favourites/favouritesSlice';
 
 /** With each item's own 5 points of padding, this makes the screen's gutter. */
 const LIST_PADDING = 15;

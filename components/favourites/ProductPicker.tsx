@@ -1,6 +1,11 @@
 import { useMemo, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { formatComposition } from '@/domain/productGrade';
+import { createProductSearch } from '@/domain/productSearch';
+import { useLanguage } from '@/i18n/useLanguage';
+import { useListProductsQuery } from '@/store/api/generated/publicApi';
+
 import { Icon } from '../common/Icon';
 import type { SearchQuery } from '../common/SearchField';
 import { Text } from '../common/Text';
@@ -8,11 +13,6 @@ import { useNutrientLabels } from '../nutrients/useNutrientLabels';
 import { ProductPack } from '../products/ProductPack';
 
 import { PickerList } from './PickerList';
-
-import { formatComposition } from '@/domain/productGrade';
-import { createProductSearch } from '@/domain/productSearch';
-import { useLanguage } from '@/i18n/useLanguage';
-import { useListProductsQuery } from '@/store/api/generated/publicApi';
 
 export function ProductPicker({ search }: { search: SearchQuery }): ReactElement {
   const language = useLanguage();

@@ -2,17 +2,17 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
-import { Icon, type IconName } from '../common/Icon';
-import { RemoteImage } from '../common/RemoteImage';
-import { Text } from '../common/Text';
-
-import { FILTER_STYLES } from './libraryTypes';
-
 import { selectViewer, type Viewer } from '@/domain/library';
 import { useFormat } from '@/i18n/useFormat';
 import { useLocalize } from '@/i18n/useLanguage';
 import type { LibraryItemResponse } from '@/store/api/generated/publicApi';
 import { getTintColor } from '@/theme';
+
+import { Icon, type IconName } from '../common/Icon';
+import { RemoteImage } from '../common/RemoteImage';
+import { Text } from '../common/Text';
+
+import { FILTER_STYLES } from './libraryTypes';
 
 const VIEWER_ICONS: Record<Viewer, IconName> = {
   video: 'play',

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, View } from 'react-native';
 
+import { colors, getTintColor } from '@/theme';
+
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
 
 import { FILTER_STYLES, type LibraryFilter } from './libraryTypes';
-
-import { colors, getTintColor } from '@/theme';
 
 const FILTERS = Object.keys(FILTER_STYLES) as LibraryFilter[];
 

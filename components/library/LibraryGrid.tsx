@@ -2,17 +2,17 @@ import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-import { useBottomPadding } from '../common/useBottomPadding';
-import { usePullToRefresh } from '../common/usePullToRefresh';
-import { ImageViewer } from '../media/ImageViewer';
-
-import { LibraryCard } from './LibraryCard';
-
 import { selectViewer } from '@/domain/library';
 import { useLocalize } from '@/i18n/useLanguage';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import type { LibraryItemResponse } from '@/store/api/generated/publicApi';
 import { sizes } from '@/theme';
+
+import { useBottomPadding } from '../common/useBottomPadding';
+import { usePullToRefresh } from '../common/usePullToRefresh';
+import { ImageViewer } from '../media/ImageViewer';
+
+import { LibraryCard } from './LibraryCard';
 
 const CARD_PADDING = 6;
 const MIN_COLUMN_WIDTH = 160;

@@ -1,6 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { ScreenProps } from '@/navigation/routes';
+import { useListLibraryItemsQuery } from '@/store/api/generated/publicApi';
+
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
 import { QueryView } from '../common/QueryView';
@@ -11,9 +14,6 @@ import { ScrollBody } from '../common/ScrollBody';
 import { LibraryFilters } from './LibraryFilters';
 import { LibraryGrid } from './LibraryGrid';
 import type { LibraryFilter } from './libraryTypes';
-
-import type { ScreenProps } from '@/navigation/routes';
-import { useListLibraryItemsQuery } from '@/store/api/generated/publicApi';
 
 export function LibraryScreen({ navigation }: ScreenProps<'Library'>): ReactElement {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
-import type { IconName } from '../common/Icon';
-
 import type { LibraryItemType } from '@/store/api/generated/publicApi';
 import type { Hue } from '@/theme';
+
+import type { IconName } from '../common/Icon';
 
 export type LibraryFilter = LibraryItemType | 'all';
 

@@ -2,6 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
+import { useServices } from '@/services/ServicesContext';
+import { colors } from '@/theme';
+
 import { Card } from '../common/Card';
 import { Divider } from '../common/Divider';
 import { IconTile } from '../common/IconTile';
@@ -13,9 +16,6 @@ import { LocationArt } from './LocationArt';
 import { useCurrentRegion } from './useCurrentRegion';
 import { useLocationLabel } from './useLocationLabel';
 import type { LocationSetup } from './useLocationSetup';
-
-import { useServices } from '@/services/ServicesContext';
-import { colors } from '@/theme';
 
 /** The saved location, and the way back to the device's position, which clears a manual one. */
 export function DeviceLocationCard({ setup }: { setup: LocationSetup }): ReactElement {

@@ -3,18 +3,18 @@ import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler } from 'react-native';
 
+import { useGoBack } from '@/navigation/useGoBack';
+import { useListRegionsQuery } from '@/store/api/generated/publicApi';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { locationSetupSkipped, selectLocation } from '@/store/location/locationSlice';
+import { guestModeLeft, selectIsGuest } from '@/store/session/sessionSlice';
+
 import { showToast } from '../common/Toast';
 
 import { LocationIntro } from './LocationIntro';
 import { NearestRegionDialog } from './NearestRegionDialog';
 import { RegionPicker } from './RegionPicker';
 import { useLocationSetup } from './useLocationSetup';
-
-import { useGoBack } from '@/navigation/useGoBack';
-import { useListRegionsQuery } from '@/store/api/generated/publicApi';
-import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { locationSetupSkipped, selectLocation } from '@/store/location/locationSlice';
-import { guestModeLeft, selectIsGuest } from '@/store/session/sessionSlice';
 
 /** A stage of the first launch, inside Main, and also a route of its own for later changes. */
 export function LocationSetupScreen(): ReactElement {

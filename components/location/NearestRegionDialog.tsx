@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useFormat } from '@/i18n/useFormat';
+import { useLocalize } from '@/i18n/useLanguage';
+import type { RegionResponse } from '@/store/api/generated/publicApi';
+
 import { Button } from '../common/Button';
 import { Dialog } from '../common/Dialog';
 
 import type { LocationSetup } from './useLocationSetup';
-
-import { useFormat } from '@/i18n/useFormat';
-import { useLocalize } from '@/i18n/useLanguage';
-import type { RegionResponse } from '@/store/api/generated/publicApi';
 
 interface NearestRegionDialogProps {
   setup: LocationSetup;

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import type { Query } from '@/store/api/queries';
+
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
 import { QueryView } from '../common/QueryView';
-
-import type { Query } from '@/store/api/queries';
 
 interface NoRegionsProps {
   query: Query<unknown>;

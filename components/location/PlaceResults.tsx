@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useLocalize } from '@/i18n/useLanguage';
+import type { PlaceResponse, RegionResponse } from '@/store/api/generated/publicApi';
+import type { Query } from '@/store/api/queries';
+import type { LocationCandidate } from '@/store/location/locationThunks';
+
 import { IconTile } from '../common/IconTile';
 import { ListRow } from '../common/ListRow';
 import { Notice } from '../common/Notice';
 import { Section } from '../common/Section';
 import { Text } from '../common/Text';
-
-import { useLocalize } from '@/i18n/useLanguage';
-import type { PlaceResponse, RegionResponse } from '@/store/api/generated/publicApi';
-import type { Query } from '@/store/api/queries';
-import type { LocationCandidate } from '@/store/location/locationThunks';
 
 interface PlaceResultsProps {
   placesQuery: Query<PlaceResponse[]>;

@@ -4,6 +4,12 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { createTextSearch, sortByText } from '@/domain/textSearch';
+import { useLocalize } from '@/i18n/useLanguage';
+import { useSearchPlacesQuery, type RegionResponse } from '@/store/api/generated/publicApi';
+import type { Query } from '@/store/api/queries';
+import { sizes } from '@/theme';
+
 import { Notice } from '../common/Notice';
 import { Screen } from '../common/Screen';
 import { ScreenHeader } from '../common/ScreenHeader';
@@ -17,12 +23,6 @@ import { NoRegions } from './NoRegions';
 import { PlaceResults } from './PlaceResults';
 import { RegionRow } from './RegionRow';
 import type { LocationSetup } from './useLocationSetup';
-
-import { createTextSearch, sortByText } from '@/domain/textSearch';
-import { useLocalize } from '@/i18n/useLanguage';
-import { useSearchPlacesQuery, type RegionResponse } from '@/store/api/generated/publicApi';
-import type { Query } from '@/store/api/queries';
-import { sizes } from '@/theme';
 
 const SEARCH_DELAY_MS = 250;
 

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 
-import { Icon } from '../common/Icon';
-import { IconTile } from '../common/IconTile';
-import { ListRow } from '../common/ListRow';
-
 import { useLocalize } from '@/i18n/useLanguage';
 import type { RegionResponse } from '@/store/api/generated/publicApi';
 import { useAppSelector } from '@/store/hooks';
 import { selectLocation, type SavedLocation } from '@/store/location/locationSlice';
+
+import { Icon } from '../common/Icon';
+import { IconTile } from '../common/IconTile';
+import { ListRow } from '../common/ListRow';
 
 interface RegionRowProps {
   region: RegionResponse;

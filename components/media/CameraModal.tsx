@@ -1,12 +1,12 @@
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { CameraPermission, MediaResult, RecordingLimits } from '@/services/mediaPicker';
+import { useServices } from '@/services/ServicesContext';
+
 import { CameraPermissionPrompt } from './CameraPermissionPrompt';
 import { CameraViewfinder } from './CameraViewfinder';
 import { DarkModal } from './DarkModal';
-
-import { useServices } from '@/services/ServicesContext';
-import type { CameraPermission, MediaResult, RecordingLimits } from '@/services/mediaPicker';
 
 const DENIED: MediaResult = { items: [], failure: 'camera_denied' };
 

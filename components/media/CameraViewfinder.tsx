@@ -3,15 +3,15 @@ import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import type { MediaResult, RecordingLimits } from '@/services/mediaPicker';
+import { useServices } from '@/services/ServicesContext';
+
 import { IconButton } from '../common/IconButton';
 import { SegmentedControl } from '../common/SegmentedControl';
 import { Text } from '../common/Text';
 
 import { RecordingTimer } from './RecordingTimer';
 import { ShutterButton } from './ShutterButton';
-
-import { useServices } from '@/services/ServicesContext';
-import type { MediaResult, RecordingLimits } from '@/services/mediaPicker';
 
 interface CameraViewfinderProps {
   recordingLimits?: RecordingLimits;

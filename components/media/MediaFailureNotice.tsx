@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { MediaFailure } from '@/services/mediaPicker';
+
 import { Notice } from '../common/Notice';
 
 import { PermissionNotice } from './PermissionNotice';
-
-import type { MediaFailure } from '@/services/mediaPicker';
 
 /** Explains the `failure` of `useMediaCapture`. */
 export function MediaFailureNotice({ failure }: { failure?: MediaFailure }): ReactElement | null {

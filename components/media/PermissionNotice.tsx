@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Notice } from '../common/Notice';
-
 import { useServices } from '@/services/ServicesContext';
+
+import { Notice } from '../common/Notice';
 
 /** Says that access is denied, with a link to the system's settings where the platform has one. */
 export function PermissionNotice({ source }: { source: 'camera' | 'gallery' }): ReactElement {

@@ -4,9 +4,9 @@ import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
-import { Text } from '../common/Text';
-
 import { colors } from '@/theme';
+
+import { Text } from '../common/Text';
 
 interface VideoPlayerProps {
   uri: string;

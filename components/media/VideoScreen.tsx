@@ -4,21 +4,21 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import type { ScreenProps } from '@/navigation/routes';
+import { resolveUrl } from '@/services/apiConnection';
+import { useServices } from '@/services/ServicesContext';
+import { useAppSelector } from '@/store/hooks';
+import { selectIsOnline } from '@/store/network/networkSlice';
+
 import { BackButton } from '../common/BackButton';
 import { Screen } from '../common/Screen';
 import { ScreenHeader } from '../common/ScreenHeader';
 import { Text } from '../common/Text';
-import { WithdrawnState } from '../common/WithdrawnState';
 import { useBottomPadding } from '../common/useBottomPadding';
+import { WithdrawnState } from '../common/WithdrawnState';
 
 import { VideoFailure } from './VideoFailure';
 import { VideoPlayer } from './VideoPlayer';
-
-import type { ScreenProps } from '@/navigation/routes';
-import { useServices } from '@/services/ServicesContext';
-import { resolveUrl } from '@/services/apiConnection';
-import { useAppSelector } from '@/store/hooks';
-import { selectIsOnline } from '@/store/network/networkSlice';
 
 export function VideoScreen({ route }: ScreenProps<'Video'>): ReactElement {
   const { t } = useTranslation();

@@ -1,15 +1,15 @@
 import { act, render, screen, userEvent } from '@testing-library/react-native';
 import { I18nextProvider } from 'react-i18next';
 
-import { Button } from '../common/Button';
-
-import { MediaFailureNotice } from './MediaFailureNotice';
-import { useMediaCapture } from './useMediaCapture';
-
 import { createI18n } from '@/i18n/createI18n';
 import { ServicesContext } from '@/services/ServicesContext';
 import { createEnvironment } from '@/test/environment';
 import { buildPickedPhoto, buildPickedVideo } from '@/test/fakes/FakeMediaPicker';
+
+import { Button } from '../common/Button';
+
+import { MediaFailureNotice } from './MediaFailureNotice';
+import { useMediaCapture } from './useMediaCapture';
 
 type Options = Parameters<typeof useMediaCapture>[0];
 

@@ -1,14 +1,14 @@
 import { useState, type ReactElement } from 'react';
 
-import { CameraModal } from './CameraModal';
-
-import { useServices } from '@/services/ServicesContext';
 import type {
   MediaFailure,
   MediaResult,
   PickedMedia,
   RecordingLimits,
 } from '@/services/mediaPicker';
+import { useServices } from '@/services/ServicesContext';
+
+import { CameraModal } from './CameraModal';
 
 const RECORDING_LIMITS: RecordingLimits = { maxDurationSeconds: 60, maxSizeBytes: 95_000_000 };
 

@@ -2,15 +2,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
-import { SectionHeader } from '../common/Section';
-import { Skeleton } from '../common/Skeleton';
-
-import { NewsCard } from './NewsCard';
-
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { useAppSelector } from '@/store/hooks';
 import { useListNewsPagesInfiniteQuery } from '@/store/news/newsApi';
 import { selectNewsItems } from '@/store/news/selectors';
+
+import { SectionHeader } from '../common/Section';
+import { Skeleton } from '../common/Skeleton';
+
+import { NewsCard } from './NewsCard';
 
 const ITEM_COUNT = 5;
 /** A card's width plus the gap after it. */

@@ -1,18 +1,18 @@
 import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useLocalize } from '@/i18n/useLanguage';
+import { alertRead } from '@/store/alerts/alertsSlice';
+import type { NewsItemResponse } from '@/store/api/generated/publicApi';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { selectUser } from '@/store/session/sessionSlice';
+
 import { ScrollBody } from '../common/ScrollBody';
 import { Text } from '../common/Text';
 
 import { NewsByline } from './NewsByline';
 import { NewsImage } from './NewsImage';
 import { NewsLinks } from './NewsLinks';
-
-import { useLocalize } from '@/i18n/useLanguage';
-import { alertRead } from '@/store/alerts/alertsSlice';
-import type { NewsItemResponse } from '@/store/api/generated/publicApi';
-import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { selectUser } from '@/store/session/sessionSlice';
 
 interface NewsArticleProps {
   item: NewsItemResponse;

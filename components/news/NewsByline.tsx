@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Text } from '../common/Text';
-
 import { useFormat } from '@/i18n/useFormat';
 import type { NewsItemResponse } from '@/store/api/generated/publicApi';
+
+import { Text } from '../common/Text';
 
 /** The item's category, when it has one, and its date. */
 export function NewsByline({ item }: { item: NewsItemResponse }): ReactElement {

@@ -2,16 +2,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
+import { useLocalize } from '@/i18n/useLanguage';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import type { NewsItemResponse } from '@/store/api/generated/publicApi';
+
 import { Tag } from '../common/Tag';
 import { Text } from '../common/Text';
 
 import { NewsByline } from './NewsByline';
 import { NewsImage } from './NewsImage';
 import { useIsAboutFavourites } from './useIsAboutFavourites';
-
-import { useLocalize } from '@/i18n/useLanguage';
-import { useAppNavigation } from '@/navigation/useAppNavigation';
-import type { NewsItemResponse } from '@/store/api/generated/publicApi';
 
 interface NewsCardProps {
   item: NewsItemResponse;

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import type { NewsItemResponse } from '@/store/api/generated/publicApi';
+
 import { Icon } from '../common/Icon';
 
 import { NewsRow } from './NewsRow';
 import { useIsAboutFavourites } from './useIsAboutFavourites';
-
-import type { NewsItemResponse } from '@/store/api/generated/publicApi';
 
 export function NewsFeedRow({ item }: { item: NewsItemResponse }): ReactElement {
   const { t } = useTranslation();

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import Svg, { Circle, Path } from 'react-native-svg';
 
-import { RemoteImage } from '../common/RemoteImage';
-
 import { colors } from '@/theme';
+
+import { RemoteImage } from '../common/RemoteImage';
 
 const LANDSCAPE = (
   <Svg

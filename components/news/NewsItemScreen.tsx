@@ -1,18 +1,18 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { ScreenProps } from '@/navigation/routes';
+import { getErrorCode } from '@/store/api/errors';
+import { useGetNewsItemQuery } from '@/store/api/generated/publicApi';
+import { useAppSelector } from '@/store/hooks';
+import { selectListedNewsItem } from '@/store/news/selectors';
+
 import { QueryView } from '../common/QueryView';
 import { Screen } from '../common/Screen';
 import { ScreenHeader } from '../common/ScreenHeader';
 import { WithdrawnState } from '../common/WithdrawnState';
 
 import { NewsArticle } from './NewsArticle';
-
-import type { ScreenProps } from '@/navigation/routes';
-import { getErrorCode } from '@/store/api/errors';
-import { useGetNewsItemQuery } from '@/store/api/generated/publicApi';
-import { useAppSelector } from '@/store/hooks';
-import { selectListedNewsItem } from '@/store/news/selectors';
 
 /** The last two answer a link whose id is not a slug. */
 const WITHDRAWN_CODES = ['news_item_not_found', 'not_found', 'invalid_request'];

@@ -2,11 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Chip } from '../common/Chip';
-import { Section } from '../common/Section';
-import { CropImage } from '../crops/CropImage';
-import { ProductRow } from '../products/ProductRow';
-
 import { useLocalize } from '@/i18n/useLanguage';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import {
@@ -14,6 +9,11 @@ import {
   useListProductsQuery,
   type NewsItemResponse,
 } from '@/store/api/generated/publicApi';
+
+import { Chip } from '../common/Chip';
+import { Section } from '../common/Section';
+import { CropImage } from '../crops/CropImage';
+import { ProductRow } from '../products/ProductRow';
 
 /** The crops and products that an item is about, as far as the catalogue holds them. */
 export function NewsLinks({ item }: { item: NewsItemResponse }): ReactElement {

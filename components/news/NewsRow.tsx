@@ -1,15 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { useLocalize } from '@/i18n/useLanguage';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import type { NewsItemResponse } from '@/store/api/generated/publicApi';
+
 import { Text } from '../common/Text';
 import { useIsNarrow } from '../common/useIsNarrow';
 
 import { NewsByline } from './NewsByline';
 import { NewsImage } from './NewsImage';
-
-import { useLocalize } from '@/i18n/useLanguage';
-import { useAppNavigation } from '@/navigation/useAppNavigation';
-import type { NewsItemResponse } from '@/store/api/generated/publicApi';
 
 interface NewsRowProps {
   item: NewsItemResponse;

@@ -1,6 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { ScreenProps } from '@/navigation/routes';
+import { useAppSelector } from '@/store/hooks';
+import { useListNewsPagesInfiniteQuery } from '@/store/news/newsApi';
+import { selectNewsItems } from '@/store/news/selectors';
+
 import { AlertsButton } from '../alerts/AlertsButton';
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
@@ -12,11 +17,6 @@ import { ScrollBody } from '../common/ScrollBody';
 import { NewsCard } from './NewsCard';
 import { NewsFeedRow } from './NewsFeedRow';
 import { PagedList } from './PagedList';
-
-import type { ScreenProps } from '@/navigation/routes';
-import { useAppSelector } from '@/store/hooks';
-import { useListNewsPagesInfiniteQuery } from '@/store/news/newsApi';
-import { selectNewsItems } from '@/store/news/selectors';
 
 export function NewsScreen({ navigation }: ScreenProps<'News'>): ReactElement {
   const { t } = useTranslation();

@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
+import { colors, sizes } from '@/theme';
+
 import { Button } from '../common/Button';
 import { useBottomPadding } from '../common/useBottomPadding';
 import { usePullToRefresh } from '../common/usePullToRefresh';
-
-import { colors, sizes } from '@/theme';
 
 interface PagedQuery {
   hasNextPage: boolean;

@@ -1,15 +1,15 @@
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../common/Button';
-import { Dialog } from '../common/Dialog';
-
-import { usePushNavigation } from './usePushNavigation';
-
 import { useServices } from '@/services/ServicesContext';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { promptAnswered, selectIsPromptVisible } from '@/store/notifications/notificationsSlice';
 import { requestNotificationPermission } from '@/store/notifications/pushRegistration';
+
+import { Button } from '../common/Button';
+import { Dialog } from '../common/Dialog';
+
+import { usePushNavigation } from './usePushNavigation';
 
 /** Mount once the navigator is ready: the tap that launched the app navigates at once. */
 export function NotificationHost(): ReactElement {

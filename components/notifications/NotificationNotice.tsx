@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Notice } from '../common/Notice';
-
 import { useServices } from '@/services/ServicesContext';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectNotificationPermission } from '@/store/notifications/notificationsSlice';
 import { requestNotificationPermission } from '@/store/notifications/pushRegistration';
+
+import { Notice } from '../common/Notice';
 
 /** Says why no notifications arrive on this device, and offers the way to turn them on. */
 export function NotificationNotice(): ReactElement | null {

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
 
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
-
-import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 export function AnalysisLink(): ReactElement {
   const { t } = useTranslation();

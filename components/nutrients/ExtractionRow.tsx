@@ -1,20 +1,20 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Text } from '../common/Text';
-import { Figure } from '../recommendations/Figure';
-import { useLabelContext } from '../recommendations/useLabelContext';
-
-import { NutrientBadge } from './NutrientBadge';
-import { getNutrientHue } from './getNutrientHue';
-import { useNutrientLabels } from './useNutrientLabels';
-
 import type { Supply } from '@/domain/fieldPlan';
 import { getElementSymbol } from '@/domain/nutrients';
 import { calculateExtractionKgPerHa } from '@/domain/quantities';
 import { appendUnit, formatAmount, formatEnteredNumber } from '@/domain/quantityFormat';
 import type { CropNutrientResponse } from '@/store/api/generated/publicApi';
 import { colors } from '@/theme';
+
+import { Text } from '../common/Text';
+import { Figure } from '../recommendations/Figure';
+import { useLabelContext } from '../recommendations/useLabelContext';
+
+import { getNutrientHue } from './getNutrientHue';
+import { NutrientBadge } from './NutrientBadge';
+import { useNutrientLabels } from './useNutrientLabels';
 
 function Statistic({ label, value }: { label: string; value: string }): ReactElement {
   return (

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { getTintColor } from '@/theme';
+
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
 
 import { getNutrientHue } from './getNutrientHue';
-
-import { getTintColor } from '@/theme';
 
 const MAX_SYMBOL_LENGTH = 2;
 

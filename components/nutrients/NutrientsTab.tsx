@@ -1,6 +1,13 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { calculateSupply, splitConditionalRows } from '@/domain/fieldPlan';
+import {
+  useListProductsQuery,
+  type CropResponse,
+  type RecommendationResponse,
+} from '@/store/api/generated/publicApi';
+
 import { EmptyState } from '../common/EmptyState';
 import { Notice } from '../common/Notice';
 import { Text } from '../common/Text';
@@ -13,13 +20,6 @@ import { usePlanRows } from '../recommendations/usePlanRows';
 
 import { AnalysisLink } from './AnalysisLink';
 import { ExtractionRow } from './ExtractionRow';
-
-import { calculateSupply, splitConditionalRows } from '@/domain/fieldPlan';
-import {
-  useListProductsQuery,
-  type CropResponse,
-  type RecommendationResponse,
-} from '@/store/api/generated/publicApi';
 
 interface NutrientsTabProps {
   crop: CropResponse;

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useLanguage } from '@/i18n/useLanguage';
+import type { ProductResponse } from '@/store/api/generated/publicApi';
+
 import { Icon } from '../common/Icon';
 import { Section } from '../common/Section';
 import { Text } from '../common/Text';
-
-import { useLanguage } from '@/i18n/useLanguage';
-import type { ProductResponse } from '@/store/api/generated/publicApi';
 
 export function AdvantagesSection({ product }: { product: ProductResponse }): ReactElement | null {
   const { t } = useTranslation();

@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Text } from '../common/Text';
-
-import { TableSection } from './TableSection';
-
 import { parseCharacteristics, type Characteristic } from '@/domain/characteristics';
 import { getPackSize } from '@/domain/purchases';
 import { appendUnit, formatEnteredNumber, formatQuantity } from '@/domain/quantityFormat';
 import { useLanguage, useLocalize } from '@/i18n/useLanguage';
 import type { ProductResponse } from '@/store/api/generated/publicApi';
+
+import { Text } from '../common/Text';
+
+import { TableSection } from './TableSection';
 
 function renderRow({ label, value }: Characteristic): ReactElement {
   if (label === undefined) return <Text className="flex-1">{value}</Text>;

@@ -2,17 +2,17 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Text } from '../common/Text';
-import { NutrientBadge } from '../nutrients/NutrientBadge';
-import { useNutrientLabels } from '../nutrients/useNutrientLabels';
-
-import { TableSection } from './TableSection';
-
 import { getElementSymbol } from '@/domain/nutrients';
 import { formatPercent } from '@/domain/productGrade';
 import { convertToElement } from '@/domain/quantities';
 import { useLanguage } from '@/i18n/useLanguage';
 import type { ProductNutrientResponse, ProductResponse } from '@/store/api/generated/publicApi';
+
+import { Text } from '../common/Text';
+import { NutrientBadge } from '../nutrients/NutrientBadge';
+import { useNutrientLabels } from '../nutrients/useNutrientLabels';
+
+import { TableSection } from './TableSection';
 
 export function CompositionSection({ product }: { product: ProductResponse }): ReactElement {
   const { t } = useTranslation();

@@ -2,13 +2,6 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
 
-import { ListRow } from '../common/ListRow';
-import { RemoteImage } from '../common/RemoteImage';
-import { useDisorderName } from '../disorders/useDisorderName';
-import { NutrientBadge } from '../nutrients/NutrientBadge';
-
-import { TruncatedSection } from './TruncatedSection';
-
 import { useLocalize } from '@/i18n/useLanguage';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import {
@@ -18,6 +11,13 @@ import {
   type ProductResponse,
 } from '@/store/api/generated/publicApi';
 import { useAppSelector } from '@/store/hooks';
+
+import { ListRow } from '../common/ListRow';
+import { RemoteImage } from '../common/RemoteImage';
+import { useDisorderName } from '../disorders/useDisorderName';
+import { NutrientBadge } from '../nutrients/NutrientBadge';
+
+import { TruncatedSection } from './TruncatedSection';
 
 /** Each crop's cached list, in the order of `crops`. The offline sync is what requests them. */
 function useCachedDisorderLists(crops: CropResponse[]): (DisorderResponse[] | undefined)[] {

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { listProductDocuments } from '@/domain/productDocuments';
+import type { DocumentResponse, ProductResponse } from '@/store/api/generated/publicApi';
+import type { Query } from '@/store/api/queries';
+
 import { Notice } from '../common/Notice';
 import { Section } from '../common/Section';
 import { Skeleton } from '../common/Skeleton';
 import { DocumentRow } from '../documents/DocumentRow';
-
-import { listProductDocuments } from '@/domain/productDocuments';
-import type { DocumentResponse, ProductResponse } from '@/store/api/generated/publicApi';
-import type { Query } from '@/store/api/queries';
 
 interface DocumentsSectionProps {
   product: ProductResponse;

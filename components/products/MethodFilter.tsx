@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, View } from 'react-native';
 
+import type { ApplicationMethod } from '@/store/api/generated/publicApi';
+import type { ArtName } from '@/theme/art';
+
 import { Art } from '../common/Art';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
 import { useIsNarrow } from '../common/useIsNarrow';
-
-import type { ApplicationMethod } from '@/store/api/generated/publicApi';
-import type { ArtName } from '@/theme/art';
 
 const ART_BY_METHOD: Record<ApplicationMethod, ArtName> = {
   soil: 'tractor',

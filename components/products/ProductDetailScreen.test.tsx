@@ -85,7 +85,7 @@ test('it leads to the disorders that it corrects', async () => {
 describe('documents', () => {
   test('the safety sheet comes first', async () => {
     const safetySheet = buildDocument();
-    const title = { ...safetySheet.title, en: 'Specification sheet' };
+    const title = { en: 'Specification sheet' };
     environment.catalogue.documents = [
       buildDocument({ id: 'spec', kind: 'spec', title }),
       safetySheet,

@@ -2,6 +2,17 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { listProductDocuments } from '@/domain/productDocuments';
+import { useFormat } from '@/i18n/useFormat';
+import type { ScreenProps } from '@/navigation/routes';
+import {
+  useListCropsQuery,
+  useListDocumentsQuery,
+  useListProductsQuery,
+} from '@/store/api/generated/publicApi';
+import { combineQueries } from '@/store/api/queries';
+import { getTintColor } from '@/theme';
+
 import { DetailLayout } from '../common/DetailLayout';
 import { MissingRecordScreen } from '../common/MissingRecordScreen';
 import { RetryBanner } from '../common/RetryBanner';
@@ -14,22 +25,11 @@ import { CharacteristicsSection } from './CharacteristicsSection';
 import { CompositionSection } from './CompositionSection';
 import { CorrectedDisordersSection } from './CorrectedDisordersSection';
 import { DocumentsSection } from './DocumentsSection';
+import { getProductHue } from './getProductHue';
 import { ProductHeader } from './ProductHeader';
 import { SafetySheetButton } from './SafetySheetButton';
 import { SuitedCropsSection } from './SuitedCropsSection';
 import { UsageSection } from './UsageSection';
-import { getProductHue } from './getProductHue';
-
-import { listProductDocuments } from '@/domain/productDocuments';
-import { useFormat } from '@/i18n/useFormat';
-import type { ScreenProps } from '@/navigation/routes';
-import {
-  useListCropsQuery,
-  useListDocumentsQuery,
-  useListProductsQuery,
-} from '@/store/api/generated/publicApi';
-import { combineQueries } from '@/store/api/queries';
-import { getTintColor } from '@/theme';
 
 export function ProductDetailScreen({ route }: ScreenProps<'ProductDetail'>): ReactElement {
   const { t } = useTranslation();

@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import type { ProductResponse } from '@/store/api/generated/publicApi';
+
 import { Tag } from '../common/Tag';
 import { Text } from '../common/Text';
 import { useIsNarrow } from '../common/useIsNarrow';
 
 import { ProductPack } from './ProductPack';
-
-import type { ProductResponse } from '@/store/api/generated/publicApi';
 
 const MAX_TITLE_LENGTH = 32;
 

@@ -3,6 +3,9 @@ import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { createProductSearch, type ProductGroup } from '@/domain/productSearch';
+import type { ApplicationMethod, ProductResponse } from '@/store/api/generated/publicApi';
+
 import { CatalogueEmptyState } from '../common/CatalogueEmptyState';
 import type { SearchQuery } from '../common/SearchField';
 import { Text } from '../common/Text';
@@ -12,9 +15,6 @@ import { useNutrientLabels } from '../nutrients/useNutrientLabels';
 
 import { MethodFilter } from './MethodFilter';
 import { ProductRow } from './ProductRow';
-
-import { createProductSearch, type ProductGroup } from '@/domain/productSearch';
-import type { ApplicationMethod, ProductResponse } from '@/store/api/generated/publicApi';
 
 type ListItem = ProductGroup | ProductResponse;
 

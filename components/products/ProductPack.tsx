@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 
-import { RemoteImage } from '../common/RemoteImage';
-
-import { PackDrawing } from './PackDrawing';
-import { getProductHue } from './getProductHue';
-
 import { formatGrade, isLiquidProduct } from '@/domain/productGrade';
 import { useLanguage } from '@/i18n/useLanguage';
 import type { ProductResponse } from '@/store/api/generated/publicApi';
 import { colors } from '@/theme';
+
+import { RemoteImage } from '../common/RemoteImage';
+
+import { getProductHue } from './getProductHue';
+import { PackDrawing } from './PackDrawing';
 
 interface ProductPackProps {
   product: ProductResponse;

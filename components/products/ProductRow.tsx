@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
-import { Icon } from '../common/Icon';
-import { Text } from '../common/Text';
-
-import { ProductPack } from './ProductPack';
-import { getProductHue } from './getProductHue';
-
 import { formatComposition } from '@/domain/productGrade';
 import { useLanguage } from '@/i18n/useLanguage';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import type { ProductResponse } from '@/store/api/generated/publicApi';
 import { getTintColor } from '@/theme';
+
+import { Icon } from '../common/Icon';
+import { Text } from '../common/Text';
+
+import { getProductHue } from './getProductHue';
+import { ProductPack } from './ProductPack';
 
 interface ProductRowProps {
   product: ProductResponse;

@@ -2,14 +2,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useListProductsQuery } from '@/store/api/generated/publicApi';
+
 import { QueryView } from '../common/QueryView';
 import { Screen } from '../common/Screen';
 import { TabHeader } from '../common/ScreenHeader';
 import { SearchField, useSearchQuery } from '../common/SearchField';
 
 import { ProductList } from './ProductList';
-
-import { useListProductsQuery } from '@/store/api/generated/publicApi';
 
 export function ProductsScreen(): ReactElement {
   const { t } = useTranslation();

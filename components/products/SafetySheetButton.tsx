@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
 
-import { Icon } from '../common/Icon';
-import { Text } from '../common/Text';
-
 import { useLocalize } from '@/i18n/useLanguage';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import type { DocumentResponse } from '@/store/api/generated/publicApi';
+
+import { Icon } from '../common/Icon';
+import { Text } from '../common/Text';
 
 interface SafetySheetButtonProps {
   document: DocumentResponse;

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useLocalize } from '@/i18n/useLanguage';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import type { CropResponse, ProductResponse } from '@/store/api/generated/publicApi';
+
 import { Chip } from '../common/Chip';
 import { CropImage } from '../crops/CropImage';
 
 import { TruncatedSection } from './TruncatedSection';
-
-import { useLocalize } from '@/i18n/useLanguage';
-import { useAppNavigation } from '@/navigation/useAppNavigation';
-import type { CropResponse, ProductResponse } from '@/store/api/generated/publicApi';
 
 export function SuitedCropsSection({
   product,

@@ -1,16 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { ListRow } from '../common/ListRow';
-import { CropImage } from '../crops/CropImage';
-import { getCropTint } from '../crops/getCropTint';
-import { useCurrentRegion } from '../location/useCurrentRegion';
-import { formatMonths, joinParts } from '../recommendations/planLabels';
-import { useLabelContext } from '../recommendations/useLabelContext';
-import { useRegionRecommendations } from '../recommendations/useRegionRecommendations';
-
-import { TruncatedSection } from './TruncatedSection';
-
 import { formatRate } from '@/domain/quantityFormat';
 import { groupRowsBySeason } from '@/domain/seasons';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
@@ -20,6 +10,16 @@ import type {
   RecommendationResponse,
   RecommendationRowResponse,
 } from '@/store/api/generated/publicApi';
+
+import { ListRow } from '../common/ListRow';
+import { CropImage } from '../crops/CropImage';
+import { getCropTint } from '../crops/getCropTint';
+import { useCurrentRegion } from '../location/useCurrentRegion';
+import { formatMonths, joinParts } from '../recommendations/planLabels';
+import { useLabelContext } from '../recommendations/useLabelContext';
+import { useRegionRecommendations } from '../recommendations/useRegionRecommendations';
+
+import { TruncatedSection } from './TruncatedSection';
 
 /** The recommendations of the user's region that use the product. */
 export function UsageSection({

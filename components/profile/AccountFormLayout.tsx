@@ -1,15 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useAppSelector } from '@/store/hooks';
+import { selectUser } from '@/store/session/sessionSlice';
+
 import { AccountButtons } from '../auth/AccountButtons';
 import { SessionExpiredBanner } from '../auth/SessionExpiredBanner';
 import { EmptyState } from '../common/EmptyState';
 import { Screen } from '../common/Screen';
 import { ScreenHeader } from '../common/ScreenHeader';
 import { ScrollBody } from '../common/ScrollBody';
-
-import { useAppSelector } from '@/store/hooks';
-import { selectUser } from '@/store/session/sessionSlice';
 
 interface AccountFormLayoutProps {
   title: string;

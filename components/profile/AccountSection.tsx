@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+
 import { Card } from '../common/Card';
 import { Divider } from '../common/Divider';
 import { IconTile } from '../common/IconTile';
 import { ListRow } from '../common/ListRow';
 import { Section } from '../common/Section';
-
-import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 export function AccountSection({ onSignOut }: { onSignOut: () => void }): ReactElement {
   const { t } = useTranslation();

@@ -2,20 +2,20 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { SubmitButton } from '../auth/SubmitButton';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { useGoBack } from '@/navigation/useGoBack';
+import type { ChangePasswordRequest } from '@/store/api/generated/accountApi';
+import { useAppDispatch } from '@/store/hooks';
+import { changePassword } from '@/store/session/sessionThunks';
+
 import { buildNextKeyProps, NewPasswordField, PasswordField } from '../auth/fields';
+import { SubmitButton } from '../auth/SubmitButton';
 import { useSubmit } from '../auth/useSubmit';
 import { Button } from '../common/Button';
 import { Notice } from '../common/Notice';
 import { showToast } from '../common/Toast';
 
 import { AccountFormLayout } from './AccountFormLayout';
-
-import { useAppNavigation } from '@/navigation/useAppNavigation';
-import { useGoBack } from '@/navigation/useGoBack';
-import type { ChangePasswordRequest } from '@/store/api/generated/accountApi';
-import { useAppDispatch } from '@/store/hooks';
-import { changePassword } from '@/store/session/sessionThunks';
 
 export function ChangePasswordScreen(): ReactElement {
   const { t } = useTranslation();

@@ -1,13 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Notice } from '../common/Notice';
-
-import { ConsentRow } from './ConsentRow';
-
 import { useErrorMessage } from '@/i18n/useErrorMessage';
 import { useAppDispatch } from '@/store/hooks';
 import { saveDetails } from '@/store/profile/profileThunks';
+
+import { Notice } from '../common/Notice';
+
+import { ConsentRow } from './ConsentRow';
 
 /** Shows the new value while it is saved, and the stored one again if saving fails. */
 export function ConsentSetting({ isGiven }: { isGiven: boolean }): ReactElement {

@@ -3,8 +3,13 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { SubmitButton } from '../auth/SubmitButton';
+import { useGoBack } from '@/navigation/useGoBack';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { selectUser } from '@/store/session/sessionSlice';
+import { deleteAccount } from '@/store/session/sessionThunks';
+
 import { PasswordField } from '../auth/fields';
+import { SubmitButton } from '../auth/SubmitButton';
 import { useSubmit } from '../auth/useSubmit';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
@@ -14,11 +19,6 @@ import { showToast } from '../common/Toast';
 
 import { AccountFormLayout } from './AccountFormLayout';
 import { useReturnToWelcome } from './useReturnToWelcome';
-
-import { useGoBack } from '@/navigation/useGoBack';
-import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { selectUser } from '@/store/session/sessionSlice';
-import { deleteAccount } from '@/store/session/sessionThunks';
 
 export function DeleteAccountScreen(): ReactElement {
   const { t } = useTranslation();

@@ -2,17 +2,17 @@ import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import type { UserResponse } from '@/store/api/generated/accountApi';
+import { useAppDispatch } from '@/store/hooks';
+import { saveDetails } from '@/store/profile/profileThunks';
+
+import { NameField } from '../auth/fields';
 import { ProfessionField } from '../auth/ProfessionField';
 import { SubmitButton } from '../auth/SubmitButton';
-import { NameField } from '../auth/fields';
 import { useSubmit } from '../auth/useSubmit';
 import type { OverlayProps } from '../common/Overlay';
 import { Sheet } from '../common/Sheet';
 import { showToast } from '../common/Toast';
-
-import type { UserResponse } from '@/store/api/generated/accountApi';
-import { useAppDispatch } from '@/store/hooks';
-import { saveDetails } from '@/store/profile/profileThunks';
 
 interface DetailsSheetProps extends Pick<OverlayProps, 'isVisible' | 'onClose'> {
   user: UserResponse;

@@ -2,6 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import type { ScreenProps } from '@/navigation/routes';
+import { useGoBack } from '@/navigation/useGoBack';
+
 import { AccountRequired } from '../auth/AccountRequired';
 import { Button } from '../common/Button';
 import { Screen } from '../common/Screen';
@@ -11,9 +14,6 @@ import { SegmentedControl } from '../common/SegmentedControl';
 import { useBottomPadding } from '../common/useBottomPadding';
 import { CropPicker } from '../favourites/CropPicker';
 import { ProductPicker } from '../favourites/ProductPicker';
-
-import type { ScreenProps } from '@/navigation/routes';
-import { useGoBack } from '@/navigation/useGoBack';
 
 export function FavouritesScreen({ navigation, route }: ScreenProps<'Favourites'>): ReactElement {
   const { t } = useTranslation();

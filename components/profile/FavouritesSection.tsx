@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useLocalize } from '@/i18n/useLanguage';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { useListCropsQuery, useListProductsQuery } from '@/store/api/generated/publicApi';
+import type { FavouriteKind } from '@/store/favourites/favouritesSlice';
+
 import { Card } from '../common/Card';
 import { Divider } from '../common/Divider';
 import { IconTile } from '../common/IconTile';
 import { ListRow } from '../common/ListRow';
 import { Section } from '../common/Section';
 import { useFavourites } from '../favourites/useFavourites';
-
-import { useLocalize } from '@/i18n/useLanguage';
-import { useAppNavigation } from '@/navigation/useAppNavigation';
-import { useListCropsQuery, useListProductsQuery } from '@/store/api/generated/publicApi';
-import type { FavouriteKind } from '@/store/favourites/favouritesSlice';
 
 const MAX_NAME_COUNT = 3;
 const TILES = {

@@ -3,6 +3,9 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import type { UserResponse } from '@/store/api/generated/accountApi';
+import { colors } from '@/theme';
+
 import { Avatar } from '../common/Avatar';
 import { IconButton } from '../common/IconButton';
 import { Tag } from '../common/Tag';
@@ -10,9 +13,6 @@ import { Text } from '../common/Text';
 import { useIsNarrow } from '../common/useIsNarrow';
 
 import { DetailsSheet } from './DetailsSheet';
-
-import type { UserResponse } from '@/store/api/generated/accountApi';
-import { colors } from '@/theme';
 
 export function IdentityCard({ user }: { user: UserResponse }): ReactElement {
   const { t } = useTranslation();

@@ -1,13 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { LANGUAGE_NAMES } from '@/domain/language';
+import { useLanguage } from '@/i18n/useLanguage';
+
 import { IconTile } from '../common/IconTile';
 import { ListRow } from '../common/ListRow';
 
 import { LanguageSheet } from './LanguageSheet';
-
-import { LANGUAGE_NAMES } from '@/domain/language';
-import { useLanguage } from '@/i18n/useLanguage';
 
 export function LanguageRow(): ReactElement {
   const { t } = useTranslation();

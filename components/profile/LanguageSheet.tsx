@@ -2,15 +2,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
-import { Icon } from '../common/Icon';
-import type { OverlayProps } from '../common/Overlay';
-import { Sheet } from '../common/Sheet';
-import { Text } from '../common/Text';
-
 import { LANGUAGE_NAMES, LANGUAGES, type Language } from '@/domain/language';
 import { useLanguage } from '@/i18n/useLanguage';
 import { useAppDispatch } from '@/store/hooks';
 import { languageChosen } from '@/store/preferences/preferencesSlice';
+
+import { Icon } from '../common/Icon';
+import type { OverlayProps } from '../common/Overlay';
+import { Sheet } from '../common/Sheet';
+import { Text } from '../common/Text';
 
 export function LanguageSheet(props: Pick<OverlayProps, 'isVisible' | 'onClose'>): ReactElement {
   const { t } = useTranslation();

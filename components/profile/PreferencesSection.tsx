@@ -1,6 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import type { UserResponse } from '@/store/api/generated/accountApi';
+
 import { Card } from '../common/Card';
 import { Divider } from '../common/Divider';
 import { IconTile } from '../common/IconTile';
@@ -10,9 +13,6 @@ import { useLocationLabel } from '../location/useLocationLabel';
 
 import { ConsentSetting } from './ConsentSetting';
 import { LanguageRow } from './LanguageRow';
-
-import { useAppNavigation } from '@/navigation/useAppNavigation';
-import type { UserResponse } from '@/store/api/generated/accountApi';
 
 export function PreferencesSection({ user }: { user: UserResponse | null }): ReactElement {
   const { t } = useTranslation();

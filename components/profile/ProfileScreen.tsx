@@ -1,6 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useAppSelector } from '@/store/hooks';
+import { selectUser } from '@/store/session/sessionSlice';
+
 import { SessionExpiredBanner } from '../auth/SessionExpiredBanner';
 import { Screen } from '../common/Screen';
 import { ScreenHeader } from '../common/ScreenHeader';
@@ -12,9 +15,6 @@ import { GuestCard } from './GuestCard';
 import { IdentityCard } from './IdentityCard';
 import { PreferencesSection } from './PreferencesSection';
 import { SignOutDialog } from './SignOutDialog';
-
-import { useAppSelector } from '@/store/hooks';
-import { selectUser } from '@/store/session/sessionSlice';
 
 export function ProfileScreen(): ReactElement {
   const { t } = useTranslation();

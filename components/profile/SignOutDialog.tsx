@@ -1,16 +1,16 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { selectUnsentMessageCount } from '@/store/outbox/selectors';
+import { signOut } from '@/store/session/sessionThunks';
+
 import { Button } from '../common/Button';
 import { Dialog } from '../common/Dialog';
 import { Notice } from '../common/Notice';
 import type { OverlayProps } from '../common/Overlay';
 
 import { useReturnToWelcome } from './useReturnToWelcome';
-
-import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { selectUnsentMessageCount } from '@/store/outbox/selectors';
-import { signOut } from '@/store/session/sessionThunks';
 
 export function SignOutDialog(props: Pick<OverlayProps, 'isVisible' | 'onClose'>): ReactElement {
   const { t } = useTranslation();

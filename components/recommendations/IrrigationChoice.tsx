@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import type { IrrigationMode } from '@/store/api/generated/publicApi';
+
 import { Chip } from '../common/Chip';
 import { Icon } from '../common/Icon';
 import { Tag } from '../common/Tag';
-
-import type { IrrigationMode } from '@/store/api/generated/publicApi';
 
 const MODES = ['rainfed', 'irrigated'] as const;
 const ICONS = { rainfed: 'rainy-outline', irrigated: 'water-outline' } as const;

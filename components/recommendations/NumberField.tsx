@@ -2,17 +2,17 @@ import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, TextInput, View, type TextInputInstance } from 'react-native';
 
+import { NUMBER_INPUTS } from '@/domain/numberInput';
+import { appendUnit, formatEnteredNumber } from '@/domain/quantityFormat';
+import { useLanguage } from '@/i18n/useLanguage';
+import { colors } from '@/theme';
+
 import { Button } from '../common/Button';
 import { Icon, type IconName } from '../common/Icon';
 import { Text } from '../common/Text';
 import { useIsNarrow } from '../common/useIsNarrow';
 
 import { useNumberInput, type NumberChangeHandler } from './useNumberInput';
-
-import { NUMBER_INPUTS } from '@/domain/numberInput';
-import { appendUnit, formatEnteredNumber } from '@/domain/quantityFormat';
-import { useLanguage } from '@/i18n/useLanguage';
-import { colors } from '@/theme';
 
 const MAX_TEXT_LENGTH = 16;
 

@@ -1,6 +1,10 @@
 import { Fragment, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { splitConditionalRows, type PlanRow } from '@/domain/fieldPlan';
+import { listPurchases, type Purchase } from '@/domain/purchases';
+import { formatEnteredNumber } from '@/domain/quantityFormat';
+
 import { Card } from '../common/Card';
 import { Divider } from '../common/Divider';
 import { Notice } from '../common/Notice';
@@ -10,10 +14,6 @@ import { ProductPack } from '../products/ProductPack';
 
 import { formatPacks, formatPurchaseCaveat, formatPurchaseQuantity } from './planLabels';
 import { useLabelContext } from './useLabelContext';
-
-import { splitConditionalRows, type PlanRow } from '@/domain/fieldPlan';
-import { listPurchases, type Purchase } from '@/domain/purchases';
-import { formatEnteredNumber } from '@/domain/quantityFormat';
 
 function PurchaseLine({ purchase }: { purchase: Purchase }): ReactElement {
   const context = useLabelContext();

@@ -1,26 +1,26 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { groupRowsBySeason } from '@/domain/seasons';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { useServices } from '@/services/ServicesContext';
+import type { ProductResponse, RecommendationResponse } from '@/store/api/generated/publicApi';
+
 import { Button } from '../common/Button';
 import { IconButton } from '../common/IconButton';
 import { Text } from '../common/Text';
 import { showToast } from '../common/Toast';
 
 import { NumberField } from './NumberField';
+import { formatPlanText, formatQuestionDraft, type PlanSubject } from './planText';
 import { PurchaseSummary } from './PurchaseSummary';
 import { RowCard } from './RowCard';
 import { SeasonTimeline } from './SeasonTimeline';
 import { SupplySummary } from './SupplySummary';
 import { TankCalculator } from './TankCalculator';
-import { formatPlanText, formatQuestionDraft, type PlanSubject } from './planText';
 import { useField } from './useField';
 import { useLabelContext } from './useLabelContext';
 import { usePlanRows } from './usePlanRows';
-
-import { groupRowsBySeason } from '@/domain/seasons';
-import { useAppNavigation } from '@/navigation/useAppNavigation';
-import { useServices } from '@/services/ServicesContext';
-import type { ProductResponse, RecommendationResponse } from '@/store/api/generated/publicApi';
 
 interface RecommendationPlanProps {
   recommendation: RecommendationResponse;

@@ -1,18 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { Button } from '../common/Button';
-import { EmptyState } from '../common/EmptyState';
-import { QueryView } from '../common/QueryView';
-import { useCurrentRegion } from '../location/useCurrentRegion';
-
-import { IrrigationChoice } from './IrrigationChoice';
-import { RecommendationPlan } from './RecommendationPlan';
-import { formatQuestionDraft } from './planText';
-import type { CropRecommendation } from './useCropRecommendation';
-import { useField } from './useField';
-import { useLabelContext } from './useLabelContext';
-import { useRegionRecommendations } from './useRegionRecommendations';
-
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import {
   useListProductsQuery,
@@ -20,6 +7,19 @@ import {
   type IrrigationMode,
 } from '@/store/api/generated/publicApi';
 import { combineQueries } from '@/store/api/queries';
+
+import { Button } from '../common/Button';
+import { EmptyState } from '../common/EmptyState';
+import { QueryView } from '../common/QueryView';
+import { useCurrentRegion } from '../location/useCurrentRegion';
+
+import { IrrigationChoice } from './IrrigationChoice';
+import { formatQuestionDraft } from './planText';
+import { RecommendationPlan } from './RecommendationPlan';
+import type { CropRecommendation } from './useCropRecommendation';
+import { useField } from './useField';
+import { useLabelContext } from './useLabelContext';
+import { useRegionRecommendations } from './useRegionRecommendations';
 
 interface RecommendationTabProps extends CropRecommendation {
   crop: CropResponse;

@@ -1,20 +1,20 @@
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { calculateRowTotal, type PlanRow } from '@/domain/fieldPlan';
+import { appendUnit, formatEnteredNumber, formatQuantity } from '@/domain/quantityFormat';
+import { isRowDue } from '@/domain/seasons';
+
 import { Card } from '../common/Card';
 import { Divider } from '../common/Divider';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
 import { RowCaution } from '../weather/RowCaution';
 
-import { RowHeading } from './RowHeading';
 import { formatMonths, formatSupply, formatTiming, joinParts, listOmissions } from './planLabels';
+import { RowHeading } from './RowHeading';
 import { useLabelContext } from './useLabelContext';
 import { useLocalMonth } from './useLocalMonth';
-
-import { calculateRowTotal, type PlanRow } from '@/domain/fieldPlan';
-import { appendUnit, formatEnteredNumber, formatQuantity } from '@/domain/quantityFormat';
-import { isRowDue } from '@/domain/seasons';
 
 interface RowCardProps {
   row: PlanRow;

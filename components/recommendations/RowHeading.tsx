@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
+import type { PlanRow } from '@/domain/fieldPlan';
+import { formatEnteredNumber } from '@/domain/quantityFormat';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+
 import { Tag } from '../common/Tag';
 import { Text } from '../common/Text';
 import { useIsNarrow } from '../common/useIsNarrow';
 import { ProductPack } from '../products/ProductPack';
 
 import { useLabelContext } from './useLabelContext';
-
-import type { PlanRow } from '@/domain/fieldPlan';
-import { formatEnteredNumber } from '@/domain/quantityFormat';
-import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 /** A row's type, product and rate. It opens the product. */
 export function RowHeading({ row, isDue }: { row: PlanRow; isDue: boolean }): ReactElement {

@@ -2,15 +2,15 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Icon, type IconName } from '../common/Icon';
-import { Text } from '../common/Text';
-
-import { useLocalMonth } from './useLocalMonth';
-
 import type { PlanRow } from '@/domain/fieldPlan';
 import { getSeason, type SeasonGroup } from '@/domain/seasons';
 import type { Season } from '@/store/api/generated/publicApi';
 import { colors, getTintColor, type Hue } from '@/theme';
+
+import { Icon, type IconName } from '../common/Icon';
+import { Text } from '../common/Text';
+
+import { useLocalMonth } from './useLocalMonth';
 
 const MARKERS: Record<Season, { icon: IconName; hue: Hue }> = {
   autumn: { icon: 'leaf', hue: 'orange' },

@@ -1,14 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Notice } from '../common/Notice';
-import { Section } from '../common/Section';
-import { Text } from '../common/Text';
-import { getNutrientHue } from '../nutrients/getNutrientHue';
-
-import { formatOmissions, formatSupply, listOmissions } from './planLabels';
-import { useLabelContext } from './useLabelContext';
-
 import {
   calculateSupply,
   splitConditionalRows,
@@ -18,6 +10,14 @@ import {
 import { formatFormula, getElementSymbol, PRIMARY_NUTRIENTS } from '@/domain/nutrients';
 import { formatAmount } from '@/domain/quantityFormat';
 import { getTintColor } from '@/theme';
+
+import { Notice } from '../common/Notice';
+import { Section } from '../common/Section';
+import { Text } from '../common/Text';
+import { getNutrientHue } from '../nutrients/getNutrientHue';
+
+import { formatOmissions, formatSupply, listOmissions } from './planLabels';
+import { useLabelContext } from './useLabelContext';
 
 function SupplyTile({ code, supply }: { code: string; supply: Supply }): ReactElement {
   const { t, language } = useLabelContext();

@@ -1,6 +1,16 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import type { PlanRow } from '@/domain/fieldPlan';
+import { formatEnteredNumber } from '@/domain/quantityFormat';
+import {
+  selectSprayVolumes,
+  selectTankVolumeL,
+  sprayVolumeChanged,
+  tankVolumeChanged,
+} from '@/store/fields/fieldsSlice';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+
 import { Notice } from '../common/Notice';
 import { Sheet } from '../common/Sheet';
 import { Text } from '../common/Text';
@@ -11,16 +21,6 @@ import { NumberField } from './NumberField';
 import { TankResult } from './TankResult';
 import { useField } from './useField';
 import { useLabelContext } from './useLabelContext';
-
-import type { PlanRow } from '@/domain/fieldPlan';
-import { formatEnteredNumber } from '@/domain/quantityFormat';
-import {
-  selectSprayVolumes,
-  selectTankVolumeL,
-  sprayVolumeChanged,
-  tankVolumeChanged,
-} from '@/store/fields/fieldsSlice';
-import { useAppDispatch, useAppSelector } from '@/store/hooks';
 
 interface TankCalculatorProps {
   cropId: string;

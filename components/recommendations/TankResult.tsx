@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import type { PlanRow } from '@/domain/fieldPlan';
+import { calculateTankLoads, calculateTankQuantity, getRateMeasure } from '@/domain/quantities';
+import { formatQuantity } from '@/domain/quantityFormat';
+
 import { Notice } from '../common/Notice';
 import { Text } from '../common/Text';
 
 import { useLabelContext } from './useLabelContext';
-
-import type { PlanRow } from '@/domain/fieldPlan';
-import { calculateTankLoads, calculateTankQuantity, getRateMeasure } from '@/domain/quantities';
-import { formatQuantity } from '@/domain/quantityFormat';
 
 interface LoadTileProps {
   title: string;

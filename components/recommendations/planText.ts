@@ -1,16 +1,4 @@
 /** A recommendation as plain text, for the share sheet and for a message to the representative. */
-import {
-  formatMonths,
-  formatOmissions,
-  formatPacks,
-  formatPurchaseCaveat,
-  formatPurchaseQuantity,
-  formatSupply,
-  formatTiming,
-  joinParts,
-  listOmissions,
-  type LabelContext,
-} from './planLabels';
 
 import { calculateRowTotal, splitConditionalRows, type PlanRow } from '@/domain/fieldPlan';
 import { listPurchases } from '@/domain/purchases';
@@ -23,6 +11,19 @@ import {
 import { groupRowsBySeason } from '@/domain/seasons';
 import type { RecommendationResponse } from '@/store/api/generated/publicApi';
 import type { Field } from '@/store/fields/fieldsSlice';
+
+import {
+  formatMonths,
+  formatOmissions,
+  formatPacks,
+  formatPurchaseCaveat,
+  formatPurchaseQuantity,
+  formatSupply,
+  formatTiming,
+  joinParts,
+  listOmissions,
+  type LabelContext,
+} from './planLabels';
 
 export interface PlanSubject extends Field {
   cropName: string;

@@ -1,8 +1,8 @@
-import { useRegionRecommendations } from './useRegionRecommendations';
-
 import type { IrrigationMode, RecommendationResponse } from '@/store/api/generated/publicApi';
 import { selectField } from '@/store/fields/fieldsSlice';
 import { useAppSelector } from '@/store/hooks';
+
+import { useRegionRecommendations } from './useRegionRecommendations';
 
 export interface CropRecommendation {
   /** The one for the grower's irrigation mode; rainfed until they choose. */

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { useCropRecommendation } from './useCropRecommendation';
-import { useLocalMonth } from './useLocalMonth';
-
 import { findNextDueRow, getMonthRange } from '@/domain/seasons';
 import { useFormat } from '@/i18n/useFormat';
+
+import { useCropRecommendation } from './useCropRecommendation';
+import { useLocalMonth } from './useLocalMonth';
 
 /** "Due now" or when the next application is, if the region has a recommendation for the crop. */
 export function useDueLabel(cropId: string): string | undefined {

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import type { LabelContext } from './planLabels';
-
 import { useFormat } from '@/i18n/useFormat';
 import { useLanguage, useLocalize } from '@/i18n/useLanguage';
+
+import type { LabelContext } from './planLabels';
 
 export function useLabelContext(): LabelContext {
   const { t } = useTranslation();

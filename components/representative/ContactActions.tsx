@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+
 import { Button } from '../common/Button';
 
 import { UnreadBadge } from './UnreadBadge';
 import { useUnreadCounts } from './useUnreadCounts';
-
-import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 /** Message and Request visit, side by side while both labels fit. */
 export function ContactActions(): ReactElement {

@@ -2,6 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import type { RegionContactResponse } from '@/store/api/generated/publicApi';
+import type { Query } from '@/store/api/queries';
+import { useAppSelector } from '@/store/hooks';
+import { selectLocation } from '@/store/location/locationSlice';
+import { selectUser } from '@/store/session/sessionSlice';
+
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { Skeleton } from '../common/Skeleton';
@@ -11,12 +17,6 @@ import { ContactSummary } from './ContactSummary';
 import { GeneralContactForm } from './GeneralContactForm';
 import { ProfileCard } from './ProfileCard';
 import { MissingLocationCard } from './RepresentativeCard';
-
-import type { RegionContactResponse } from '@/store/api/generated/publicApi';
-import type { Query } from '@/store/api/queries';
-import { useAppSelector } from '@/store/hooks';
-import { selectLocation } from '@/store/location/locationSlice';
-import { selectUser } from '@/store/session/sessionSlice';
 
 /** The top of My Representative. Messages can be written even when `query` has failed. */
 export function ContactSection({ query }: { query: Query<RegionContactResponse> }): ReactElement {

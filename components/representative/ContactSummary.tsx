@@ -2,14 +2,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Avatar } from '../common/Avatar';
-import { Logo } from '../common/Logo';
-import { Text } from '../common/Text';
-
 import { useLocalize } from '@/i18n/useLanguage';
 import { getErrorCode } from '@/store/api/errors';
 import type { RegionContactResponse } from '@/store/api/generated/publicApi';
 import type { Query } from '@/store/api/queries';
+
+import { Avatar } from '../common/Avatar';
+import { Logo } from '../common/Logo';
+import { Text } from '../common/Text';
 
 const AVATAR_SIZE = 52;
 

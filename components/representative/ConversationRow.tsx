@@ -3,16 +3,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
-import { Icon } from '../common/Icon';
-import { Text } from '../common/Text';
-
-import { UnreadBadge } from './UnreadBadge';
-
 import { useFormat } from '@/i18n/useFormat';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import type { ConversationResponse, MessageResponse } from '@/store/api/generated/accountApi';
 import { useAppSelector } from '@/store/hooks';
 import { selectUser } from '@/store/session/sessionSlice';
+
+import { Icon } from '../common/Icon';
+import { Text } from '../common/Text';
+
+import { UnreadBadge } from './UnreadBadge';
 
 interface ConversationRowProps {
   conversation: ConversationResponse;

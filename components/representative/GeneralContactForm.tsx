@@ -1,11 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { buildDestination } from '../chat/destination';
-import { useChatErrorMessage } from '../chat/useChatErrorMessage';
-import { Button } from '../common/Button';
-import { TextField } from '../common/TextField';
-
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import type { UserResponse } from '@/store/api/generated/accountApi';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
@@ -13,6 +8,11 @@ import { selectLocation } from '@/store/location/locationSlice';
 import { queueDraft } from '@/store/outbox/drafts';
 import { draftTextChanged } from '@/store/outbox/outboxSlice';
 import { selectDraft } from '@/store/outbox/selectors';
+
+import { buildDestination } from '../chat/destination';
+import { useChatErrorMessage } from '../chat/useChatErrorMessage';
+import { Button } from '../common/Button';
+import { TextField } from '../common/TextField';
 
 /** Writes to the default inbox through the outbox, and shares that thread's stored draft. */
 export function GeneralContactForm({ user }: { user: UserResponse }): ReactElement {

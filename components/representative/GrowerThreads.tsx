@@ -1,6 +1,10 @@
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useLocalize } from '@/i18n/useLanguage';
+import type { ConversationResponse } from '@/store/api/generated/accountApi';
+import type { Query } from '@/store/api/queries';
+
 import { Avatar } from '../common/Avatar';
 import { Card } from '../common/Card';
 import { Divider } from '../common/Divider';
@@ -9,10 +13,6 @@ import { Section } from '../common/Section';
 
 import { ConversationRow } from './ConversationRow';
 import { PendingSection } from './PendingSection';
-
-import { useLocalize } from '@/i18n/useLanguage';
-import type { ConversationResponse } from '@/store/api/generated/accountApi';
-import type { Query } from '@/store/api/queries';
 
 const AVATAR_SIZE = 44;
 

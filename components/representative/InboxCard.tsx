@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+
 import { useUnreadMessageCount } from '../chat/useUnreadMessageCount';
 import { CountBadge } from '../common/CountBadge';
 import { Icon } from '../common/Icon';
@@ -9,8 +11,6 @@ import { Text } from '../common/Text';
 
 import { useIsRepresentative } from './useIsRepresentative';
 import { useVisits } from './visits/useVisits';
-
-import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 /** Leads a representative to the inbox. Null for any other user. */
 export function InboxCard(): ReactElement | null {

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
 import { ScrollBody } from '../common/ScrollBody';
-
-import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 /** Shown to a representative on the screens from which growers contact one. */
 export function OwnAccountState(): ReactElement {

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import type { Query } from '@/store/api/queries';
+
 import { Notice } from '../common/Notice';
 import { Skeleton } from '../common/Skeleton';
-
-import type { Query } from '@/store/api/queries';
 
 interface PendingSectionProps {
   query: Query<unknown>;

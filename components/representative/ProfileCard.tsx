@@ -3,15 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
+import { useLocalize } from '@/i18n/useLanguage';
+import type { RegionContactResponse } from '@/store/api/generated/publicApi';
+import { colors } from '@/theme';
+
 import { Avatar } from '../common/Avatar';
 import { Card } from '../common/Card';
 import { Logo } from '../common/Logo';
 import { Tag } from '../common/Tag';
 import { Text } from '../common/Text';
-
-import { useLocalize } from '@/i18n/useLanguage';
-import type { RegionContactResponse } from '@/store/api/generated/publicApi';
-import { colors } from '@/theme';
 
 const PHOTO_SIZE = 88;
 

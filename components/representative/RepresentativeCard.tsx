@@ -2,6 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { useAppSelector } from '@/store/hooks';
+import { selectLocation } from '@/store/location/locationSlice';
+
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
@@ -13,10 +17,6 @@ import { UnreadBadge } from './UnreadBadge';
 import { useIsRepresentative } from './useIsRepresentative';
 import { useRegionContact } from './useRegionContact';
 import { useUnreadCounts } from './useUnreadCounts';
-
-import { useAppNavigation } from '@/navigation/useAppNavigation';
-import { useAppSelector } from '@/store/hooks';
-import { selectLocation } from '@/store/location/locationSlice';
 
 /** The card at the top of More. A representative's own account gets the inbox instead. */
 export function RepresentativeCard(): ReactElement {

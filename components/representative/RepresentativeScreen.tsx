@@ -1,6 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { combineQueries } from '@/store/api/queries';
+import { useAppSelector } from '@/store/hooks';
+import { selectIsSessionExpired, selectUser } from '@/store/session/sessionSlice';
+
 import { SessionExpiredBanner } from '../auth/SessionExpiredBanner';
 import { useConversations } from '../chat/useConversations';
 import { RetryBanner } from '../common/RetryBanner';
@@ -16,10 +20,6 @@ import { useIsRepresentative } from './useIsRepresentative';
 import { useRegionContact } from './useRegionContact';
 import { GrowerVisits } from './visits/GrowerVisits';
 import { useVisits } from './visits/useVisits';
-
-import { combineQueries } from '@/store/api/queries';
-import { useAppSelector } from '@/store/hooks';
-import { selectIsSessionExpired, selectUser } from '@/store/session/sessionSlice';
 
 export function RepresentativeScreen(): ReactElement {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
-import { useConversations } from '../chat/useConversations';
-
 import { useAppSelector } from '@/store/hooks';
 import { selectLocation } from '@/store/location/locationSlice';
+
+import { useConversations } from '../chat/useConversations';
 
 /** A grower's unread messages: in the thread that Message opens, and in all their other threads. */
 export function useUnreadCounts(): { currentCount: number; otherCount: number } {

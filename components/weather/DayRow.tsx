@@ -2,19 +2,19 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
+import type { Caution } from '@/domain/weatherCautions';
+import { getSkyCondition, type CalendarDay } from '@/domain/weatherDays';
+import { useFormat } from '@/i18n/useFormat';
+import type { WeatherDayResponse } from '@/store/api/generated/publicApi';
+
 import { Art } from '../common/Art';
 import { Tag } from '../common/Tag';
 import { Text } from '../common/Text';
 import { useIsNarrow } from '../common/useIsNarrow';
 
-import { WindArrow } from './WindArrow';
 import { CAUTION_STYLES } from './cautionStyles';
 import { useWeatherText } from './useWeatherText';
-
-import type { Caution } from '@/domain/weatherCautions';
-import { getSkyCondition, type CalendarDay } from '@/domain/weatherDays';
-import { useFormat } from '@/i18n/useFormat';
-import type { WeatherDayResponse } from '@/store/api/generated/publicApi';
+import { WindArrow } from './WindArrow';
 
 /** In points at the default text size. They align the rows. */
 const COLUMN_WIDTHS = { precipitation: 64, wind: 92, temperatures: 64 };

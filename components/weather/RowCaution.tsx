@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 
+import { findRowCaution } from '@/domain/weatherCautions';
+import type { FertilisationType } from '@/store/api/generated/publicApi';
+
 import { Notice } from '../common/Notice';
 
 import { CAUTION_STYLES } from './cautionStyles';
 import { useForecast } from './useForecast';
 import { useWeatherText } from './useWeatherText';
-
-import { findRowCaution } from '@/domain/weatherCautions';
-import type { FertilisationType } from '@/store/api/generated/publicApi';
 
 /** Today's or tomorrow's reason to postpone a recommendation row that is due. */
 export function RowCaution({ fertType }: { fertType: FertilisationType }): ReactElement | null {

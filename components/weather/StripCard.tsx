@@ -2,13 +2,13 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
+import { colors } from '@/theme';
+import type { ArtName } from '@/theme/art';
+
 import { Art } from '../common/Art';
 import { Icon, type IconName } from '../common/Icon';
 import { Text } from '../common/Text';
 import { useIsNarrow } from '../common/useIsNarrow';
-
-import { colors } from '@/theme';
-import type { ArtName } from '@/theme/art';
 
 export interface StripFooter {
   icon: IconName;

@@ -2,14 +2,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import type { WeatherDayResponse } from '@/store/api/generated/publicApi';
+
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
 import { useIsNarrow } from '../common/useIsNarrow';
 
-import { WindArrow } from './WindArrow';
 import { useWeatherText } from './useWeatherText';
-
-import type { WeatherDayResponse } from '@/store/api/generated/publicApi';
+import { WindArrow } from './WindArrow';
 
 export function StripMeasures({ day }: { day: WeatherDayResponse }): ReactElement {
   const { t } = useTranslation();

@@ -2,14 +2,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { getSkyCondition } from '@/domain/weatherDays';
+
 import { Art } from '../common/Art';
 import { Text } from '../common/Text';
 import { useCurrentRegion } from '../location/useCurrentRegion';
 
 import type { Forecast } from './useForecast';
 import { useWeatherText } from './useWeatherText';
-
-import { getSkyCondition } from '@/domain/weatherDays';
 
 export function TodaySummary({ forecast }: { forecast: Forecast }): ReactElement {
   const { t } = useTranslation();

@@ -2,15 +2,15 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { CHART_LAYOUT, summarisePeriod } from '@/domain/weatherChart';
+import { PAST_DAY_COUNT, type CalendarDay } from '@/domain/weatherDays';
+import { useFormat } from '@/i18n/useFormat';
+
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
 
 import { ChartPlot } from './ChartPlot';
-
-import { CHART_LAYOUT, summarisePeriod } from '@/domain/weatherChart';
-import { PAST_DAY_COUNT, type CalendarDay } from '@/domain/weatherDays';
-import { useFormat } from '@/i18n/useFormat';
 
 const LEGEND = [
   { series: 'max', icon: 'ellipse', color: 'chart-max' },

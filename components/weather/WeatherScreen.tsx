@@ -2,6 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { PAST_DAY_COUNT, type CalendarDay } from '@/domain/weatherDays';
+import type { ScreenProps } from '@/navigation/routes';
+
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
 import { Notice } from '../common/Notice';
@@ -15,11 +18,8 @@ import { Text } from '../common/Text';
 import { DayRow } from './DayRow';
 import { SourceCredit } from './SourceCredit';
 import { TodaySummary } from './TodaySummary';
-import { WeatherChart } from './WeatherChart';
 import { useForecast, type Forecast } from './useForecast';
-
-import { PAST_DAY_COUNT, type CalendarDay } from '@/domain/weatherDays';
-import type { ScreenProps } from '@/navigation/routes';
+import { WeatherChart } from './WeatherChart';
 
 export function WeatherScreen({ navigation }: ScreenProps<'Weather'>): ReactElement {
   const { t } = useTranslation();

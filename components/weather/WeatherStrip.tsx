@@ -2,18 +2,18 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Text } from '../common/Text';
-
-import { StripCard, type StripFooter } from './StripCard';
-import { StripMeasures } from './StripMeasures';
-import { CAUTION_STYLES } from './cautionStyles';
-import { useForecast, type Forecast } from './useForecast';
-import { useWeatherText } from './useWeatherText';
-
 import { findHeadlineCaution } from '@/domain/weatherCautions';
 import { getSkyCondition } from '@/domain/weatherDays';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { getErrorCode } from '@/store/api/errors';
+
+import { Text } from '../common/Text';
+
+import { CAUTION_STYLES } from './cautionStyles';
+import { StripCard, type StripFooter } from './StripCard';
+import { StripMeasures } from './StripMeasures';
+import { useForecast, type Forecast } from './useForecast';
+import { useWeatherText } from './useWeatherText';
 
 /** Today's weather on Home. It renders nothing without a location. */
 export function WeatherStrip(): ReactElement | null {

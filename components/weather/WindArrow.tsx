@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Icon } from '../common/Icon';
-
 import type { ColorName } from '@/theme';
+
+import { Icon } from '../common/Icon';
 
 interface WindArrowProps {
   /** Where the wind comes from. The arrow points where it blows. */

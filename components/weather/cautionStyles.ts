@@ -1,7 +1,7 @@
-import type { IconName } from '../common/Icon';
-
 import type { CautionKind } from '@/domain/weatherCautions';
 import type { Hue } from '@/theme';
+
+import type { IconName } from '../common/Icon';
 
 export const CAUTION_STYLES: Record<CautionKind, { icon: IconName; hue: Hue }> = {
   heavyRain: { icon: 'rainy', hue: 'red' },

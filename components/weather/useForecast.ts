@@ -1,8 +1,6 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useMemo } from 'react';
 
-import { useNowMs } from './useNowMs';
-
 import { isForecastStale, listCautions, type Caution } from '@/domain/weatherCautions';
 import { listCalendarDays, type CalendarDay } from '@/domain/weatherDays';
 import { useGetWeatherQuery, type WeatherDayResponse } from '@/store/api/generated/publicApi';
@@ -10,6 +8,8 @@ import type { Query } from '@/store/api/queries';
 import { useAppSelector } from '@/store/hooks';
 import { selectLocation } from '@/store/location/locationSlice';
 import { WEATHER_CACHE_SECONDS } from '@/store/weather/weatherListeners';
+
+import { useNowMs } from './useNowMs';
 
 export interface Forecast {
   updatedAt: string;

@@ -1,10 +1,11 @@
+import { nanoid } from '@reduxjs/toolkit';
+
 import type { Services } from '@/services';
 import type {
   NotificationListener,
   NotificationPermission,
   NotificationService,
 } from '@/services/notifications';
-import { nanoid } from '@reduxjs/toolkit';
 
 const TOKEN_KEY = 'dev.push-token';
 const POLL_INTERVAL_MS = 3000;

@@ -1,10 +1,11 @@
-import { IconButton } from '@/components/common/IconButton';
-import { Logo } from '@/components/common/Logo';
-import { Text } from '@/components/common/Text';
 import { useSyncExternalStore, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconButton } from '@/components/common/IconButton';
+import { Logo } from '@/components/common/Logo';
+import { Text } from '@/components/common/Text';
 
 import type { DevelopmentNotifications } from './DevelopmentNotifications';
 

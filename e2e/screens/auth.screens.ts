@@ -1,5 +1,5 @@
-import { SAMPLE_PASSWORD } from '../support/AppDriver';
 import { createUniqueEmail, fillField } from '../support/accounts';
+import { SAMPLE_PASSWORD } from '../support/AppDriver';
 import { expect, test } from '../support/fixtures';
 
 test('welcome, sign in and password reset', async ({ app, capture }) => {

@@ -15,7 +15,7 @@ for (const [state, setUpState] of Object.entries(STATES)) {
     await setUpState(app, '/products');
     await app.open('/crops');
     await capture(`catalogue-crops-${state}`);
-    await app.press(app.t('common.tabs.products'), 'tab');
+    await app.open('/products');
     await capture(`catalogue-products-${state}`);
     await app.open('/products/terra-8-15-15');
     await capture(`catalogue-detail-${state}`);

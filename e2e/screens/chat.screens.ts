@@ -1,7 +1,7 @@
+import { buildConversation, buildMessage } from '@/test/factories/chat';
+
 import { attachFiles, getComposer, getSamplePhotoPath, sendText } from '../support/chat';
 import { test } from '../support/fixtures';
-
-import { buildConversation, buildMessage } from '@/test/factories/chat';
 
 const PHOTO_PATHS = [
   'mg-deficiency-early',

@@ -1,13 +1,13 @@
 import type { Page } from '@playwright/test';
 
-import { test } from '../support/fixtures';
-
 import {
   buildCrop,
   buildProduct,
   buildRecommendation,
   buildRecommendationRow,
 } from '@/test/factories/catalogue';
+
+import { test } from '../support/fixtures';
 
 async function scrollTo(page: Page, text: string) {
   await page

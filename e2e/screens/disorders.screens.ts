@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 
-import { expect, test } from '../support/fixtures';
-
 import { buildDisorder } from '@/test/factories/catalogue';
+
+import { expect, test } from '../support/fixtures';
 
 const MAGNESIUM_PATH = '/crops/grapevine/disorders/grapevine-mg-deficiency';
 const PHOTO_PATH = 'dev/catalogue/images/disorders/grapevine-mg-deficiency-early.webp';

@@ -1,7 +1,7 @@
+import { buildLibraryItem, buildNewsItem } from '@/test/factories/news';
+
 import { API_URL } from '../support/addresses';
 import { expect, test } from '../support/fixtures';
-
-import { buildLibraryItem, buildNewsItem } from '@/test/factories/news';
 
 const LISTS = [
   { name: 'news', path: '/news', apiPath: '/news', emptyBody: { items: [], nextCursor: null } },

@@ -1,6 +1,6 @@
-import { test } from '../support/fixtures';
-
 import { buildProduct } from '@/test/factories/catalogue';
+
+import { test } from '../support/fixtures';
 
 test('products and a product', async ({ app, page, capture }) => {
   const { t } = app;
@@ -34,7 +34,6 @@ test('a long name and only the required fields', async ({ app, capture }) => {
     buildProduct({
       name,
       characteristics: {
-        ...buildProduct().characteristics,
         en: 'Coated granules that release over three months.',
       },
     }),

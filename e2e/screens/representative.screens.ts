@@ -1,7 +1,7 @@
-import { expect, test } from '../support/fixtures';
-
 import { getCalendarDateFromToday } from '@/domain/visitDates';
 import { buildConversation, buildMessage } from '@/test/factories/chat';
+
+import { expect, test } from '../support/fixtures';
 
 const VACANT_REGION = {
   regionId: 'pt-alentejo',

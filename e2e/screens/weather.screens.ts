@@ -1,9 +1,9 @@
 import moment from 'moment';
 
+import { buildWeather } from '@/test/factories/weather';
+
 import type { AppDriver } from '../support/AppDriver';
 import { expect, test } from '../support/fixtures';
-
-import { buildWeather } from '@/test/factories/weather';
 
 async function waitForText(app: AppDriver, text: string) {
   await expect(app.page.getByText(text).filter({ visible: true }).first()).toBeVisible();

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
-import { SAMPLE_PASSWORD, type AppDriver } from './AppDriver';
-import { API_URL } from './addresses';
-
 import type { SessionResponse } from '@/store/api/generated/publicApi';
+
+import { API_URL } from './addresses';
+import { SAMPLE_PASSWORD, type AppDriver } from './AppDriver';
 
 export function createUniqueEmail() {
   return `ines.${randomUUID().slice(0, 6)}@example.com`;

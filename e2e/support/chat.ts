@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import { expect, type Page } from '@playwright/test';
 
-import { SAMPLE_PASSWORD, type AppDriver } from './AppDriver';
 import { API_URL } from './addresses';
+import { SAMPLE_PASSWORD, type AppDriver } from './AppDriver';
 
 export function getSamplePhotoPath(name: string) {
   return `dev/catalogue/images/disorders/${name}.webp`;

@@ -14,6 +14,13 @@ interface Fixtures {
   capture: (name: string) => Promise<void>;
 }
 
+function haveVisibleImagesLoaded() {
+  return [...document.images].every((image) => {
+    const { top, bottom, left, right } = image.getBoundingClientRect();
+    return image.complete || bottom <= 0 || right <= 0 || top >= innerHeight || left >= innerWidth;
+  });
+}
+
 export const test = base.extend<Fixtures>({
   app: async ({ page, locale }, provide) => {
     // Against a development server, an edit would otherwise reload the page mid-test.
@@ -27,6 +34,7 @@ export const test = base.extend<Fixtures>({
   capture: async ({ page }, provide, { project }) => {
     await provide(async (name) => {
       await page.waitForTimeout(SETTLE_DELAY_MS);
+      await page.waitForFunction(haveVisibleImagesLoaded);
       await page.screenshot({ path: `screenshots/${project.name}/${name}.png` });
       if (!project.metadata.checksAccessibility) return;
       const { violations } = await new AxeBuilder({ page }).analyze();

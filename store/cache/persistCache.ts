@@ -3,10 +3,10 @@ import type { KeyValueStorage } from '@/services/keyValueStorage';
 import type { AppStore, RootState } from '../types';
 
 import { API_NAMES, type CacheEntry } from './cacheEntry';
+import { cacheWriteFinished } from './cacheStatusSlice';
 import { CacheStorage } from './CacheStorage';
 import { PERSISTED_ENDPOINTS } from './persistedEndpoints';
 import { cacheRestored } from './rehydration';
-import { cacheWriteFinished } from './cacheStatusSlice';
 
 function selectCacheEntries(state: RootState): CacheEntry[] {
   return API_NAMES.flatMap((apiName) =>

@@ -1,10 +1,10 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import { mergeMessages, mergePage } from '@/domain/messageHistory';
+
 import { signedOut } from '../actions';
 import { accountApi, type MessageResponse } from '../api/generated/accountApi';
 import type { UnreadUpdateEvent } from '../api/generated/socketEvents';
-
-import { mergeMessages, mergePage } from '@/domain/messageHistory';
 
 export interface Thread {
   /** In ascending sequence. */

@@ -1,8 +1,8 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { signedOut } from '../actions';
-
 import { EMPTY_FILTER, type DisorderFilter } from '@/domain/identifier';
+
+import { signedOut } from '../actions';
 
 interface IdentifierState {
   cropId: string | null;

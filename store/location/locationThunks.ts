@@ -1,9 +1,9 @@
+import { isRefreshDistanceExceeded, type Coordinates } from '@/domain/geography';
+
 import { publicApi, type MatchType } from '../api/generated/publicApi';
 import type { AppThunk } from '../types';
 
 import { locationSaved, selectLocation, type SavedLocation } from './locationSlice';
-
-import { isRefreshDistanceExceeded, type Coordinates } from '@/domain/geography';
 
 /** A location that is not saved yet, because a `nearest` match needs the user's confirmation. */
 export interface LocationCandidate {

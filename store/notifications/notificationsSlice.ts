@@ -1,9 +1,9 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import type { NotificationPermission } from '@/services/notifications';
+
 import { signedOut } from '../actions';
 import { favouriteChanged } from '../favourites/favouritesSlice';
-
-import type { NotificationPermission } from '@/services/notifications';
 
 interface NotificationsState {
   /** Null until the system has been queried. */

@@ -1,16 +1,16 @@
 import { randomUUID } from 'expo-crypto';
 
-import type { AppThunk } from '../types';
-
-import { attachmentAdded, draftTextChanged, messageQueued } from './outboxSlice';
-import { selectDraft } from './selectors';
-import type { Destination } from './types';
-
 import {
   findMediaViolation,
   findTextViolation,
   type MediaProperties,
 } from '@/domain/messageLimits';
+
+import type { AppThunk } from '../types';
+
+import { attachmentAdded, draftTextChanged, messageQueued } from './outboxSlice';
+import { selectDraft } from './selectors';
+import type { Destination } from './types';
 
 export interface LocalMedia extends MediaProperties {
   uri: string;

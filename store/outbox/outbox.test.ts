@@ -1,5 +1,9 @@
 /** Exactly one copy arrives, in order and with its media, whatever interrupts the delivery. */
 
+import { createEnvironment, type Environment } from '@/test/environment';
+import { signIn } from '@/test/renderApp';
+import { getToken } from '@/test/server/accountRoutes';
+
 import { signedOut } from '../actions';
 import { connectLifecycle } from '../connectLifecycle';
 import { openStore } from '../openStore';
@@ -11,10 +15,6 @@ import { MAX_RETRY_DELAY_MS } from './outboxListeners';
 import { draftTextChanged, messageDeleted, messageRetried } from './outboxSlice';
 import { selectOutboxMessages, selectUploadFraction } from './selectors';
 import { UPLOAD_STALL_TIMEOUT_MS } from './uploads';
-
-import { createEnvironment, type Environment } from '@/test/environment';
-import { signIn } from '@/test/renderApp';
-import { getToken } from '@/test/server/accountRoutes';
 
 const DESTINATION = {
   threadKey: 'region/pt-alentejo',

@@ -1,11 +1,11 @@
+import type { UploadResponse } from '@/services/mediaUploader';
+
 import type { ErrorResponse, MediaResponse } from '../api/generated/accountApi';
 import type { AppThunk } from '../types';
 
 import { DeliveryError } from './DeliveryError';
 import { attachmentUploaded, uploadProgressed } from './outboxSlice';
 import type { OutboxMessage } from './types';
-
-import type { UploadResponse } from '@/services/mediaUploader';
 
 /** An upload that makes no progress for this long is aborted and tried again. */
 export const UPLOAD_STALL_TIMEOUT_MS = 60_000;

@@ -1,10 +1,10 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import type { Language } from '@/domain/language';
+
 import { signedOut } from '../actions';
 import { pendingChangesSaved } from '../profile/actions';
 import { sessionStarted } from '../session/sessionSlice';
-
-import type { Language } from '@/domain/language';
 
 interface PreferencesState {
   /** Null until the user chooses one; the device's language applies meanwhile. */

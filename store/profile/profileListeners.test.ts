@@ -1,16 +1,16 @@
-import { favouriteChanged } from '../favourites/favouritesSlice';
-import { selectFavouriteCropIds } from '../favourites/selectors';
-import { locationSaved, selectLocation } from '../location/locationSlice';
-import { languageChosen } from '../preferences/preferencesSlice';
-import { selectIsSessionExpired } from '../session/sessionSlice';
-import * as sessionThunks from '../session/sessionThunks';
-
 import { createEnvironment, type Environment } from '@/test/environment';
 import { buildUser } from '@/test/factories/account';
 import { flushPendingWork, openTestStore } from '@/test/openTestStore';
 import { browseAsGuest, signIn } from '@/test/renderApp';
 import { PASSWORD } from '@/test/server/accountRoutes';
 import { BEJA, FUNCHAL, PARIS } from '@/test/server/locationRoutes';
+
+import { favouriteChanged } from '../favourites/favouritesSlice';
+import { selectFavouriteCropIds } from '../favourites/selectors';
+import { locationSaved, selectLocation } from '../location/locationSlice';
+import { languageChosen } from '../preferences/preferencesSlice';
+import { selectIsSessionExpired } from '../session/sessionSlice';
+import * as sessionThunks from '../session/sessionThunks';
 
 const addFavouriteCrop = (id: string) => favouriteChanged({ kind: 'crop', id, isFavourite: true });
 

@@ -41,7 +41,7 @@ test('3: a crop picked in Profile replaces "Pick favourites" on Home', async () 
   await renderApp(environment);
   await screen.findByRole('button', { name: 'Pick favourites' });
 
-  await press('Profile');
+  await press(/^Profile/);
   await press(/Favourite crops/);
   await press('Olive', 'checkbox');
   await press('Done');

@@ -1,11 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { splitIntoMessages } from '@/pdf-viewer/protocol';
+
 import { createEnvironment } from '../environment';
 import { buildDocument } from '../factories/catalogue';
 import { postedMessages } from '../fakes/FakeWebView';
 import { press, renderApp, restartApp, setOnline, signIn } from '../renderApp';
-
-import { splitIntoMessages } from '@/pdf-viewer/protocol';
 
 const { fileUrl: SAFETY_SHEET_URL } = buildDocument();
 

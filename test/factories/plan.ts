@@ -1,7 +1,7 @@
-import { buildProduct, buildRecommendationRow } from './catalogue';
-
 import { buildPlanRows } from '@/domain/fieldPlan';
 import type { ProductResponse, RecommendationRowResponse } from '@/store/api/generated/publicApi';
+
+import { buildProduct, buildRecommendationRow } from './catalogue';
 
 /** Plan rows that all use one product. */
 export function buildRowsOfProduct(

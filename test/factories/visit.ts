@@ -1,6 +1,6 @@
-import { buildConversation } from './chat';
-
 import type { VisitResponse } from '@/store/api/generated/accountApi';
+
+import { buildConversation } from './chat';
 
 const { grower, representative, regionId, regionName } = buildConversation();
 

@@ -1,9 +1,9 @@
+import type { ChatSocket, ClientEvents, SocketListener } from '@/services/chatSocket';
+import type { EventError } from '@/store/api/generated/socketEvents';
+
 import type { FakeChatServer } from '../server/FakeChatServer';
 
 import type { FakeNetwork } from './FakeNetwork';
-
-import type { ChatSocket, ClientEvents, SocketListener } from '@/services/chatSocket';
-import type { EventError } from '@/store/api/generated/socketEvents';
 
 /** An in-memory emitter between the app and the fake chat server. */
 export class FakeChatSocket implements ChatSocket {

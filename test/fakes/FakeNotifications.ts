@@ -1,11 +1,11 @@
-import type { FakeNetwork } from './FakeNetwork';
-
 import type {
   ChannelNames,
   NotificationListener,
   NotificationPermission,
   NotificationService,
 } from '@/services/notifications';
+
+import type { FakeNetwork } from './FakeNetwork';
 
 export class FakeNotifications implements NotificationService {
   readonly token = 'ExponentPushToken[test]';

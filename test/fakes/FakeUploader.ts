@@ -1,6 +1,6 @@
-import type { FakeChatServer } from '../server/FakeChatServer';
-
 import type { MediaUploader, UploadRequest, UploadResponse } from '@/services/mediaUploader';
+
+import type { FakeChatServer } from '../server/FakeChatServer';
 
 export class FakeUploader implements MediaUploader {
   requests: UploadRequest[] = [];

@@ -1,6 +1,4 @@
-import { buildConversation, buildMessage } from '../factories/chat';
 
-import { getToken } from './accountRoutes';
 
 import type { ClientEvents, ServerEventHandlers } from '@/services/chatSocket';
 import type {
@@ -10,6 +8,10 @@ import type {
   UserResponse,
 } from '@/store/api/generated/accountApi';
 import type { ErrorAcknowledgement, SendMessageRequest } from '@/store/api/generated/socketEvents';
+
+import { buildConversation, buildMessage } from '../factories/chat';
+
+import { getToken } from './accountRoutes';
 
 
 

@@ -1,10 +1,11 @@
 
+import type { UserResponse } from '@/store/api/generated/accountApi';
+
 import { buildUser } from '../factories/account';
 
 import { createErrorResponse, type FakeRequest, type FakeServer } from './FakeServer';
 import { getWeatherCellId } from './locationRoutes';
 
-import type { UserResponse } from '@/store/api/generated/accountApi';
 
 /** Every account's password until it is changed. */
 export const PASSWORD = 'olive-grove-7';

@@ -1,8 +1,9 @@
-import type { FakeServer } from './FakeServer';
 
 import { measureDistanceKm, type Coordinates } from '@/domain/geography';
 import { normalizeText } from '@/domain/textSearch';
 import type { RegionResponse } from '@/store/api/generated/publicApi';
+
+import type { FakeServer } from './FakeServer';
 
 
 /** The fake's regions are discs around their listed point. */

@@ -1,11 +1,13 @@
-import type { FakeNotifications } from '../fakes/FakeNotifications';
 
-import { createErrorResponse, type FakeRequest, type FakeServer } from './FakeServer';
-import { getToken } from './accountRoutes';
 
 import { isAboutFavourites } from '@/domain/news';
 import type { AlertResponse, UserResponse } from '@/store/api/generated/accountApi';
 import type { LibraryItemResponse, NewsItemResponse } from '@/store/api/generated/publicApi';
+
+import type { FakeNotifications } from '../fakes/FakeNotifications';
+
+import { getToken } from './accountRoutes';
+import { createErrorResponse, type FakeRequest, type FakeServer } from './FakeServer';
 
 
 

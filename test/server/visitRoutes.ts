@@ -1,10 +1,11 @@
 
+import type { VisitResponse } from '@/store/api/generated/accountApi';
+
 import { buildVisit } from '../factories/visit';
 
 import type { FakeChatServer } from './FakeChatServer';
 import { createErrorResponse, type FakeServer } from './FakeServer';
 
-import type { VisitResponse } from '@/store/api/generated/accountApi';
 
 /** Visit requests, and the representative of the default region. No other region has one. */
 export function addVisitRoutes(server: FakeServer, chat: FakeChatServer) {

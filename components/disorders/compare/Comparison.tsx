@@ -2,6 +2,13 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
+import { selectComparisonPair } from '@/domain/disorders';
+import { filterDisorders } from '@/domain/identifier';
+import type { StackParamList } from '@/navigation/routes';
+import type { DisorderResponse } from '@/store/api/generated/publicApi';
+import { useAppSelector } from '@/store/hooks';
+import { selectDisorderFilter } from '@/store/identifier/identifierSlice';
+
 import { Notice } from '../../common/Notice';
 import { Section } from '../../common/Section';
 import { SegmentedControl } from '../../common/SegmentedControl';
@@ -16,13 +23,6 @@ import { DiagnosticCard } from './DiagnosticCard';
 import { DisorderPane } from './DisorderPane';
 import { DisorderSheet } from './DisorderSheet';
 import { PhotoPane } from './PhotoPane';
-
-import { selectComparisonPair } from '@/domain/disorders';
-import { filterDisorders } from '@/domain/identifier';
-import type { StackParamList } from '@/navigation/routes';
-import type { DisorderResponse } from '@/store/api/generated/publicApi';
-import { useAppSelector } from '@/store/hooks';
-import { selectDisorderFilter } from '@/store/identifier/identifierSlice';
 
 type ComparisonProps = StackParamList['Compare'] & { disorders: DisorderResponse[] };
 

@@ -2,6 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useLocalize } from '@/i18n/useLanguage';
+import type { DisorderResponse } from '@/store/api/generated/publicApi';
+
 import { Card } from '../../common/Card';
 import { Icon } from '../../common/Icon';
 import { Tag } from '../../common/Tag';
@@ -9,9 +12,6 @@ import { Text } from '../../common/Text';
 import { NutrientBadge } from '../../nutrients/NutrientBadge';
 import { useDisorderName } from '../useDisorderName';
 import { useOpenDisorder } from '../useOpenDisorder';
-
-import { useLocalize } from '@/i18n/useLanguage';
-import type { DisorderResponse } from '@/store/api/generated/publicApi';
 
 interface DiagnosticCardProps {
   disorder: DisorderResponse;

@@ -2,6 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView } from 'react-native';
 
+import type { DisorderResponse } from '@/store/api/generated/publicApi';
+
 import { Icon } from '../../common/Icon';
 import { RemoteImage } from '../../common/RemoteImage';
 import { ZoomableImage } from '../../media/ZoomableImage';
@@ -12,8 +14,6 @@ import { useDisorderName } from '../useDisorderName';
 import { useGalleryImages } from '../useGalleryImages';
 
 import { PaneFrame } from './PaneFrame';
-
-import type { DisorderResponse } from '@/store/api/generated/publicApi';
 
 interface DisorderPaneProps {
   disorder: DisorderResponse;

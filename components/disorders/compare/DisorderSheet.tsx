@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
+import type { DisorderResponse } from '@/store/api/generated/publicApi';
+
 import { Icon } from '../../common/Icon';
 import { Sheet } from '../../common/Sheet';
 import { DisorderLabel } from '../DisorderLabel';
 import { DisorderThumbnail } from '../DisorderThumbnail';
-
-import type { DisorderResponse } from '@/store/api/generated/publicApi';
 
 interface DisorderSheetProps {
   disorders: DisorderResponse[];

@@ -6,8 +6,8 @@ import { Button } from '../../common/Button';
 import { IconButton } from '../../common/IconButton';
 import { Text } from '../../common/Text';
 import { useIsNarrow } from '../../common/useIsNarrow';
-import { ZoomableImage } from '../../media/ZoomableImage';
 import type { MediaCapture } from '../../media/useMediaCapture';
+import { ZoomableImage } from '../../media/ZoomableImage';
 import { FullScreenButton } from '../FullScreenButton';
 
 import { PaneFrame } from './PaneFrame';

@@ -3,6 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
+import type { ConversationResponse } from '@/store/api/generated/accountApi';
+import { colors, sizes } from '@/theme';
+
 import type { ConversationsQuery } from '../../chat/useConversations';
 import { Divider } from '../../common/Divider';
 import { useBottomPadding } from '../../common/useBottomPadding';
@@ -13,9 +16,6 @@ import { EmptyInbox } from './EmptyInbox';
 import { GrowerAvatar } from './GrowerAvatar';
 import { useGrowerDescription } from './useGrowerDescription';
 import { useTrimPagesOnUnmount } from './useTrimPagesOnUnmount';
-
-import type { ConversationResponse } from '@/store/api/generated/accountApi';
-import { colors, sizes } from '@/theme';
 
 interface ConversationListProps {
   conversations: ConversationResponse[];

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Avatar } from '../../common/Avatar';
-import { CropImage } from '../../crops/CropImage';
-
 import type { CropResponse } from '@/store/api/generated/publicApi';
 import { shadows, type Hue } from '@/theme';
+
+import { Avatar } from '../../common/Avatar';
+import { CropImage } from '../../crops/CropImage';
 
 const HUES: Hue[] = ['primary', 'purple', 'orange', 'blue', 'pink', 'olive', 'green'];
 

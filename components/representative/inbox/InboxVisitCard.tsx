@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../common/Button';
-import { VisitCard } from '../visits/VisitCard';
-
 import { getVisitGroupName } from '@/domain/visits';
 import type { UpdateVisitRequest, VisitResponse } from '@/store/api/generated/accountApi';
+
+import { Button } from '../../common/Button';
+import { VisitCard } from '../visits/VisitCard';
 
 interface InboxVisitCardProps {
   visit: VisitResponse;

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../common/Button';
-import { EmptyState } from '../../common/EmptyState';
-import { ScrollBody } from '../../common/ScrollBody';
-
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { useAppSelector } from '@/store/hooks';
 import { selectUser } from '@/store/session/sessionSlice';
+
+import { Button } from '../../common/Button';
+import { EmptyState } from '../../common/EmptyState';
+import { ScrollBody } from '../../common/ScrollBody';
 
 /** Shown to anyone but a representative who opens the inbox's address. */
 export function RestrictedInbox(): ReactElement {

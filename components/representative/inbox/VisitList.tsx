@@ -3,6 +3,10 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { groupVisits } from '@/domain/visits';
+import type { UpdateVisitRequest, VisitResponse } from '@/store/api/generated/accountApi';
+import { sizes } from '@/theme';
+
 import { SectionHeader } from '../../common/Section';
 import { useBottomPadding } from '../../common/useBottomPadding';
 import { usePullToRefresh } from '../../common/usePullToRefresh';
@@ -12,10 +16,6 @@ import { ScheduleVisitSheet } from '../visits/ScheduleVisitSheet';
 import { EmptyInbox } from './EmptyInbox';
 import { InboxVisitCard } from './InboxVisitCard';
 import { useGrowerDescription } from './useGrowerDescription';
-
-import { groupVisits } from '@/domain/visits';
-import type { UpdateVisitRequest, VisitResponse } from '@/store/api/generated/accountApi';
-import { sizes } from '@/theme';
 
 interface VisitListProps {
   visits: VisitResponse[];

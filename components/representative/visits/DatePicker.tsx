@@ -5,12 +5,12 @@ import DateTimePicker, {
 import { useState, type ReactElement } from 'react';
 import { Keyboard, Platform, Pressable } from 'react-native';
 
-import { DateValue, type DatePickerProps } from './DateValue';
-import { useVisitDateFormat } from './useVisitDateFormat';
-
 import { toCalendarDate, toLocalDate } from '@/domain/visitDates';
 import { useLanguage } from '@/i18n/useLanguage';
 import { colors } from '@/theme';
+
+import { DateValue, type DatePickerProps } from './DateValue';
+import { useVisitDateFormat } from './useVisitDateFormat';
 
 /** Opens the system's dialog on Android, and expands the system's calendar on iOS. */
 export function DatePicker({

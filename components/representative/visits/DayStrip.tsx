@@ -7,13 +7,13 @@ import {
   type ScrollViewInstance,
 } from 'react-native';
 
+import { getCalendarDateFromToday, toLocalDate } from '@/domain/visitDates';
+import { useFormat } from '@/i18n/useFormat';
+
 import { Text } from '../../common/Text';
 
 import type { DatePickerProps } from './DateValue';
 import { useVisitDateFormat } from './useVisitDateFormat';
-
-import { getCalendarDateFromToday, toLocalDate } from '@/domain/visitDates';
-import { useFormat } from '@/i18n/useFormat';
 
 const DAY_COUNT = 14;
 /** Leaves the two preceding days in view. */

@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { toLocalDate } from '@/domain/visitDates';
+import { getVisitDate } from '@/domain/visits';
+import { useFormat } from '@/i18n/useFormat';
+import type { VisitResponse } from '@/store/api/generated/accountApi';
+
 import { Button } from '../../common/Button';
 import { Dialog } from '../../common/Dialog';
 import { Notice } from '../../common/Notice';
 
 import { useVisitUpdate } from './useVisitUpdate';
-
-import { toLocalDate } from '@/domain/visitDates';
-import { getVisitDate } from '@/domain/visits';
-import { useFormat } from '@/i18n/useFormat';
-import type { VisitResponse } from '@/store/api/generated/accountApi';
 
 interface FinishVisitDialogProps {
   visit: VisitResponse;

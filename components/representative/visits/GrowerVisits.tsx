@@ -2,6 +2,10 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { getVisitGroupName, groupVisits } from '@/domain/visits';
+import type { VisitResponse } from '@/store/api/generated/accountApi';
+import type { Query } from '@/store/api/queries';
+
 import { Art } from '../../common/Art';
 import { Button } from '../../common/Button';
 import { Section } from '../../common/Section';
@@ -10,10 +14,6 @@ import { PendingSection } from '../PendingSection';
 
 import { FinishVisitDialog } from './FinishVisitDialog';
 import { VisitCard } from './VisitCard';
-
-import { getVisitGroupName, groupVisits } from '@/domain/visits';
-import type { VisitResponse } from '@/store/api/generated/accountApi';
-import type { Query } from '@/store/api/queries';
 
 /** The signed-in grower's visit requests, each with its status. */
 export function GrowerVisits({ query }: { query: Query<VisitResponse[]> }): ReactElement {

@@ -1,6 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { getVisitDateRange, toLocalDate, validateVisitDate } from '@/domain/visitDates';
+import { getVisitDate } from '@/domain/visits';
+import { useFormat } from '@/i18n/useFormat';
+import type { VisitResponse } from '@/store/api/generated/accountApi';
+
 import { Button } from '../../common/Button';
 import { Card } from '../../common/Card';
 import { Notice } from '../../common/Notice';
@@ -8,14 +13,9 @@ import { Sheet } from '../../common/Sheet';
 import { SummaryRow } from '../ContactSummary';
 import { GrowerAvatar } from '../inbox/GrowerAvatar';
 
-import { VisitDateField } from './VisitDateField';
 import { useVisitErrors } from './useVisitErrors';
 import { useVisitUpdate } from './useVisitUpdate';
-
-import { getVisitDateRange, toLocalDate, validateVisitDate } from '@/domain/visitDates';
-import { getVisitDate } from '@/domain/visits';
-import { useFormat } from '@/i18n/useFormat';
-import type { VisitResponse } from '@/store/api/generated/accountApi';
+import { VisitDateField } from './VisitDateField';
 
 interface ScheduleVisitSheetProps {
   visit: VisitResponse;

@@ -2,18 +2,18 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { toLocalDate } from '@/domain/visitDates';
+import { getVisitDate } from '@/domain/visits';
+import { useFormat } from '@/i18n/useFormat';
+import type { VisitResponse, VisitStatus } from '@/store/api/generated/accountApi';
+import { getTintColor, type Hue } from '@/theme';
+
 import { Card } from '../../common/Card';
 import type { IconName } from '../../common/Icon';
 import { Tag } from '../../common/Tag';
 import { Text } from '../../common/Text';
 
 import { useVisitDateFormat } from './useVisitDateFormat';
-
-import { toLocalDate } from '@/domain/visitDates';
-import { getVisitDate } from '@/domain/visits';
-import { useFormat } from '@/i18n/useFormat';
-import type { VisitResponse, VisitStatus } from '@/store/api/generated/accountApi';
-import { getTintColor, type Hue } from '@/theme';
 
 const STATUS_STYLES: Record<VisitStatus, { hue: Hue; icon: IconName }> = {
   open: { hue: 'yellow', icon: 'time-outline' },

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { getVisitDateRange } from '@/domain/visitDates';
+
 import { Text } from '../../common/Text';
 
 import { DatePicker } from './DatePicker';
 import type { DatePickerProps } from './DateValue';
 import { DayStrip } from './DayStrip';
-
-import { getVisitDateRange } from '@/domain/visitDates';
 
 type VisitDateFieldProps = Pick<DatePickerProps, 'label' | 'value' | 'onChange'> & {
   error?: string;

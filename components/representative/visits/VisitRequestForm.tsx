@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+
 import { Button } from '../../common/Button';
 import { Card } from '../../common/Card';
 import { Notice } from '../../common/Notice';
@@ -12,10 +14,8 @@ import { showToast } from '../../common/Toast';
 import { ContactSummary } from '../ContactSummary';
 import { useRegionContact } from '../useRegionContact';
 
-import { VisitDateField } from './VisitDateField';
 import { useVisitRequestForm } from './useVisitRequestForm';
-
-import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { VisitDateField } from './VisitDateField';
 
 export function VisitRequestForm(): ReactElement {
   const { t } = useTranslation();

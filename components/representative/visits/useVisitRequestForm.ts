@@ -1,8 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { useRef, useState } from 'react';
 
-import { useVisitErrors } from './useVisitErrors';
-
 import { getCalendarDateFromToday, getUtcOffsetMinutes } from '@/domain/visitDates';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectLocation } from '@/store/location/locationSlice';
@@ -13,6 +11,8 @@ import {
   type VisitDraft,
 } from '@/store/visits/visitDraftSlice';
 import { useCreateVisitRequestMutation } from '@/store/visits/visitsApi';
+
+import { useVisitErrors } from './useVisitErrors';
 
 interface VisitRequestForm {
   draft: VisitDraft;

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
-import { showToast } from '../../common/Toast';
-
-import { useVisitErrors } from './useVisitErrors';
-
 import { getUtcOffsetMinutes } from '@/domain/visitDates';
 import type { UpdateVisitRequest } from '@/store/api/generated/accountApi';
 import { useUpdateVisitRequestMutation } from '@/store/visits/visitsApi';
+
+import { showToast } from '../../common/Toast';
+
+import { useVisitErrors } from './useVisitErrors';
 
 interface VisitUpdate {
   updateVisit(request: UpdateVisitRequest): Promise<void>;

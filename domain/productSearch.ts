@@ -1,8 +1,9 @@
+import type { ApplicationMethod, ProductResponse } from '@/store/api/generated/publicApi';
+
 import { getElementSymbol, PRIMARY_NUTRIENTS } from './nutrients';
 import { formatGrade, getNutrientPercent } from './productGrade';
 import { normalizeText, sortByText } from './textSearch';
 
-import type { ApplicationMethod, ProductResponse } from '@/store/api/generated/publicApi';
 
 export const APPLICATION_METHODS: readonly ApplicationMethod[] = [
   'soil',
@@ -39,16 +40,14 @@ function buildEntry(
   const codes = composition.map(({ nutrient }) => nutrient);
   const grade = formatGrade(composition, 'en');
   const isNpk = PRIMARY_NUTRIENTS.every((code) => getNutrientPercent(composition, code) > 0);
-  // The separator keeps the numbers of adjacent fields from matching as one grade.
-  const keywords = [
-    name,
-    line,
-    grade,
+  const formulas = [
     grade.replace(' ', ''),
     isNpk ? 'npk' : '',
     ...codes,
     ...codes.map(getElementSymbol),
-  ]
+  ];
+  // The separator keeps the numbers of adjacent fields from matching as one grade.
+  const keywords = [name, line, grade, formulas.join(' ')]
     .map((field) => ` ${normalizeText(field)}`)
     .join(' |');
   return {

@@ -11,6 +11,13 @@ import { es } from './locales/es';
 import { fr } from './locales/fr';
 import { pt } from './locales/pt';
 
+const CHEMICAL_SYMBOL = /^[A-Z][a-z]?$/;
+
+/** Lower-cases a name inside a phrase. A chemical symbol keeps its case, which is significant. */
+function toLowerCaseName(name: string): string {
+  return CHEMICAL_SYMBOL.test(name) ? name : name.toLowerCase();
+}
+
 export function createI18n(language: Language): i18n {
   const instance = createInstance();
   void instance.init({
@@ -26,6 +33,6 @@ export function createI18n(language: Language): i18n {
     // React renders translations as text, never as markup.
     interpolation: { escapeValue: false },
   });
-  instance.services.formatter?.add('lowerCase', (value: string) => value.toLowerCase());
+  instance.services.formatter?.add('lowerCase', toLowerCaseName);
   return instance;
 }

@@ -20,9 +20,6 @@ export function useDisorderName(): GetName {
   const { getName } = useNutrientLabels();
   return ({ kind, nutrient: element }) => {
     if (element === SALINITY) return t('disorders.names.salinity');
-    const nutrient = getName(element);
-    // Without the nutrient list the name is the chemical symbol, whose case is significant.
-    const lowerCaseNutrient = nutrient === element ? nutrient : nutrient.toLowerCase();
-    return t(`disorders.names.${kind}`, { nutrient, lowerCaseNutrient });
+    return t(`disorders.names.${kind}`, { nutrient: getName(element) });
   };
 }

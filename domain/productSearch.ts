@@ -4,7 +4,6 @@ import { getElementSymbol, PRIMARY_NUTRIENTS } from './nutrients';
 import { formatGrade, getNutrientPercent } from './productGrade';
 import { normalizeText, sortByText } from './textSearch';
 
-
 export const APPLICATION_METHODS: readonly ApplicationMethod[] = [
   'soil',
   'foliar',

@@ -2,6 +2,8 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { usePageTitle } from '@/navigation/usePageTitle';
+
 import { BackButton } from './BackButton';
 import { Screen } from './Screen';
 import { ScrollBody } from './ScrollBody';
@@ -32,6 +34,7 @@ export function DetailLayout({
   const insets = useSafeAreaInsets();
   const [isCollapsed, setIsCollapsed] = useState(false);
   const tintStyle = { backgroundColor: tint };
+  usePageTitle(title);
 
   return (
     <Screen isFullBleed>

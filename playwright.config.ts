@@ -6,7 +6,17 @@ import { API_URL, APP_URL } from './e2e/support/addresses';
 import { PYTHON_PATH } from './scripts/python';
 
 const PHONE = { viewport: { width: 390, height: 844 }, locale: 'en-GB' };
+const DESKTOP = { viewport: { width: 1440, height: 900 }, locale: 'en-GB' };
 const SCREENSHOT_FILES = '*.screens.ts';
+
+// Only the app and the API resolve, which also stops Chromium's own background requests.
+const hostExclusions = [APP_URL, API_URL].map((url) => `EXCLUDE ${new URL(url).hostname}`);
+const CHROMIUM_ARGUMENTS = [
+  `--host-resolver-rules=MAP * ~NOTFOUND, ${hostExclusions.join(', ')}`,
+  '--no-proxy-server',
+  '--disable-domain-reliability',
+  '--no-pings',
+];
 
 const chromiumPath =
   process.env.CHROMIUM_PATH ??
@@ -34,13 +44,14 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 20_000 },
   workers: 1,
+  forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   use: {
     baseURL: APP_URL,
     actionTimeout: 20_000,
     timezoneId: 'Europe/Lisbon',
     reducedMotion: 'reduce',
-    launchOptions: { executablePath: chromiumPath },
+    launchOptions: { executablePath: chromiumPath, args: CHROMIUM_ARGUMENTS },
   },
   projects: [
     { name: 'e2e', testMatch: '*.spec.ts', use: PHONE },
@@ -54,6 +65,12 @@ export default defineConfig({
       name: 'fr-320',
       testMatch: SCREENSHOT_FILES,
       use: { viewport: { width: 320, height: 640 }, locale: 'fr-FR', deviceScaleFactor: 1.5 },
+    },
+    {
+      name: 'desktop',
+      testMatch: 'desktop.captures.ts',
+      use: DESKTOP,
+      metadata: { checksAccessibility: true },
     },
   ],
 });

@@ -32,3 +32,19 @@ test('the user stays signed in after a restart without a connection', async () =
 
   expect(await screen.findByRole('tab', { name: 'Accueil' })).toBeSelected();
 });
+
+test('a link to the product list opens it for a first-time visitor', async () => {
+  await renderApp(createEnvironment(), 'products');
+
+  expect(await screen.findByRole('tab', { name: 'Products' })).toBeSelected();
+});
+
+test('an unknown link offers the way to Home', async () => {
+  const environment = createEnvironment();
+  signIn(environment);
+  await renderApp(environment, 'no/such/page');
+
+  await press('Go to Home');
+
+  expect(await screen.findByRole('tab', { name: 'Home' })).toBeSelected();
+});

@@ -9,13 +9,14 @@ import { ToastHost } from '@/components/common/Toast';
 import type { Services } from '@/services';
 import { ServicesContext } from '@/services/ServicesContext';
 
+import { ErrorBoundary } from './ErrorBoundary';
 import { LanguageProvider } from './LanguageProvider';
 import { Navigation } from './Navigation';
 import { useStartup } from './useStartup';
 
 interface AppProps {
   services: Services;
-  /** Rendered above every screen, inside the providers. */
+  /** Rendered after the screens, inside the providers. */
   children?: ReactNode;
 }
 
@@ -31,7 +32,9 @@ export function App({ services, children }: AppProps): ReactElement | null {
             <SafeAreaProvider>
               <KeyboardProvider>
                 <StatusBar style="dark" />
-                <Navigation />
+                <ErrorBoundary onError={(error) => services.crashReporter.reportError(error)}>
+                  {(isRecovering) => <Navigation ignoresInitialLink={isRecovering} />}
+                </ErrorBoundary>
                 <ToastHost />
                 {children}
               </KeyboardProvider>

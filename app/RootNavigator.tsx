@@ -2,35 +2,36 @@ import { createStackNavigator } from '@react-navigation/stack';
 import type { ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { AboutScreen } from '@/components/more/AboutScreen';
 import { AlertsScreen } from '@/components/alerts/AlertsScreen';
 import { AnalysesScreen } from '@/components/analyses/AnalysesScreen';
-import { ChangePasswordScreen } from '@/components/profile/ChangePasswordScreen';
-import { CompareScreen } from '@/components/disorders/CompareScreen';
+import { ForgotPasswordScreen } from '@/components/auth/ForgotPasswordScreen';
+import { RegisterScreen } from '@/components/auth/RegisterScreen';
+import { SignInScreen } from '@/components/auth/SignInScreen';
 import { ConversationScreen } from '@/components/chat/ConversationScreen';
 import { CropDetailScreen } from '@/components/crops/CropDetailScreen';
-import { DeleteAccountScreen } from '@/components/profile/DeleteAccountScreen';
+import { CompareScreen } from '@/components/disorders/CompareScreen';
 import { DisorderDetailScreen } from '@/components/disorders/DisorderDetailScreen';
 import { DocumentScreen } from '@/components/documents/DocumentScreen';
-import { FavouritesScreen } from '@/components/profile/FavouritesScreen';
-import { ForgotPasswordScreen } from '@/components/auth/ForgotPasswordScreen';
-import { InboxScreen } from '@/components/representative/InboxScreen';
 import { LibraryScreen } from '@/components/library/LibraryScreen';
 import { LocationSetupScreen } from '@/components/location/LocationSetupScreen';
+import { VideoScreen } from '@/components/media/VideoScreen';
+import { AboutScreen } from '@/components/more/AboutScreen';
 import { NewsItemScreen } from '@/components/news/NewsItemScreen';
 import { NewsScreen } from '@/components/news/NewsScreen';
 import { OfflineContentScreen } from '@/components/offline/OfflineContentScreen';
 import { ProductDetailScreen } from '@/components/products/ProductDetailScreen';
+import { ChangePasswordScreen } from '@/components/profile/ChangePasswordScreen';
+import { DeleteAccountScreen } from '@/components/profile/DeleteAccountScreen';
+import { FavouritesScreen } from '@/components/profile/FavouritesScreen';
 import { ProfileScreen } from '@/components/profile/ProfileScreen';
-import { RegisterScreen } from '@/components/auth/RegisterScreen';
+import { InboxScreen } from '@/components/representative/InboxScreen';
 import { RepresentativeScreen } from '@/components/representative/RepresentativeScreen';
 import { RequestVisitScreen } from '@/components/representative/RequestVisitScreen';
-import { SignInScreen } from '@/components/auth/SignInScreen';
-import { VideoScreen } from '@/components/media/VideoScreen';
 import { WeatherScreen } from '@/components/weather/WeatherScreen';
 import type { StackParamList } from '@/navigation/routes';
 
 import { MainScreen } from './MainScreen';
+import { NotFoundScreen } from './NotFoundScreen';
 
 const Stack = createStackNavigator<StackParamList>();
 
@@ -71,6 +72,7 @@ export function RootNavigator(): ReactElement {
       <Stack.Screen name="Analyses" component={AnalysesScreen} />
       <Stack.Screen name="OfflineContent" component={OfflineContentScreen} />
       <Stack.Screen name="About" component={AboutScreen} />
+      <Stack.Screen name="NotFound" component={NotFoundScreen} />
     </Stack.Navigator>
   );
 }

@@ -7,13 +7,7 @@ import { Icon } from '@/components/common/Icon';
 import { Text } from '@/components/common/Text';
 import type { TabParamList } from '@/navigation/routes';
 
-const TABS = {
-  Home: { icon: 'home', labelKey: 'common.tabs.home' },
-  Crops: { icon: 'leaf', labelKey: 'common.tabs.crops' },
-  Identify: { icon: 'eye', labelKey: 'common.tabs.identify' },
-  Products: { icon: 'cube', labelKey: 'common.tabs.products' },
-  More: { icon: 'grid', labelKey: 'common.tabs.more' },
-} as const;
+import { TABS } from './tabs';
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();

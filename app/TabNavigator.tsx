@@ -1,20 +1,27 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
+import { useIsWide } from '@/components/common/useIsWide';
 import { CropsScreen } from '@/components/crops/CropsScreen';
-import { HomeScreen } from '@/components/home/HomeScreen';
 import { IdentifyScreen } from '@/components/disorders/IdentifyScreen';
+import { HomeScreen } from '@/components/home/HomeScreen';
 import { MoreScreen } from '@/components/more/MoreScreen';
 import { ProductsScreen } from '@/components/products/ProductsScreen';
 import type { TabParamList } from '@/navigation/routes';
 
 import { TabBar } from './TabBar';
+import { TabScene } from './TabScene';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator(): ReactElement {
+  const isWide = useIsWide();
   return (
-    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+    <Tab.Navigator
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
+      tabBar={(props) => !isWide && <TabBar {...props} />}
+    >
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Crops" component={CropsScreen} />
       <Tab.Screen name="Identify" component={IdentifyScreen} />

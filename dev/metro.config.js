@@ -3,6 +3,8 @@ const path = require('node:path');
 const { getSentryExpoConfig } = require('@sentry/react-native/metro');
 const { withNativeWind } = require('nativewind/metro');
 
+const { getMetroCacheVersion } = require('../scripts/metro-cache-version');
+
 // Fast Refresh calls Promise.withResolvers, which Node 20 lacks.
 Promise.withResolvers ??= () => {
   const resolvers = {};
@@ -14,6 +16,7 @@ Promise.withResolvers ??= () => {
 
 const repositoryRoot = path.dirname(__dirname);
 const config = getSentryExpoConfig(__dirname, { includeWebReplay: false });
+config.cacheVersion = getMetroCacheVersion();
 config.watchFolders = [repositoryRoot];
 config.resolver.blockList = [
   config.resolver.blockList,

@@ -1,10 +1,12 @@
-import type { LinkingOptions } from '@react-navigation/native';
+import { getPathFromState, type LinkingOptions } from '@react-navigation/native';
 
+import { removePrivateParams } from './removePrivateParams';
 import type { StackParamList } from './routes';
 
 /** Deep links on phones, and the addresses of the web version. */
 export const linking: LinkingOptions<StackParamList> = {
   prefixes: ['terrafolia://'],
+  getPathFromState: (state, config) => removePrivateParams(getPathFromState(state, config)),
   config: {
     initialRouteName: 'Main',
     screens: {
@@ -43,6 +45,7 @@ export const linking: LinkingOptions<StackParamList> = {
       Analyses: 'services',
       OfflineContent: 'offline',
       About: 'about',
+      NotFound: '*',
     },
   },
 };

@@ -52,6 +52,9 @@ export type StackParamList = {
 
   OfflineContent: undefined;
   About: undefined;
+  NotFound: undefined;
 };
+
+export type RouteName = keyof StackParamList | keyof TabParamList;
 
 export type ScreenProps<Name extends keyof StackParamList> = StackScreenProps<StackParamList, Name>;

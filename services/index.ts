@@ -1,11 +1,12 @@
 import type { ApiConnection } from './apiConnection';
 import type { AttachmentStore } from './attachmentStore';
 import type { ChatSocket } from './chatSocket';
+import type { CrashReporter } from './crashReporter';
 import type { FileCache } from './fileCache';
 import type { GeolocationService } from './geolocation';
 import type { KeyValueStorage } from './keyValueStorage';
-import type { MediaUploader } from './mediaUploader';
 import type { MediaPicker } from './mediaPicker';
+import type { MediaUploader } from './mediaUploader';
 import type { NetworkMonitor } from './networkMonitor';
 import type { NotificationService } from './notifications';
 import type { Sharing } from './sharing';
@@ -15,6 +16,7 @@ import type { TokenStorage } from './tokenStorage';
 export interface Services {
   api: ApiConnection;
   attachments: AttachmentStore;
+  crashReporter: CrashReporter;
   fileCache: FileCache;
   geolocation: GeolocationService;
   mediaPicker: MediaPicker;

@@ -1,5 +1,8 @@
+import type { Services } from '@/services';
+
 import { FakeAttachmentStore } from './fakes/FakeAttachmentStore';
 import { FakeChatSocket } from './fakes/FakeChatSocket';
+import { FakeCrashReporter } from './fakes/FakeCrashReporter';
 import { FakeFileCache } from './fakes/FakeFileCache';
 import { FakeGeolocation } from './fakes/FakeGeolocation';
 import { FakeMediaPicker } from './fakes/FakeMediaPicker';
@@ -9,17 +12,15 @@ import { FakeSharing } from './fakes/FakeSharing';
 import { FakeStorage } from './fakes/FakeStorage';
 import { FakeTokenStorage } from './fakes/FakeTokenStorage';
 import { FakeUploader } from './fakes/FakeUploader';
-import { FakeChatServer } from './server/FakeChatServer';
-import { FakeServer } from './server/FakeServer';
-import { addWeatherRoutes } from './server/weatherRoutes';
 import { addAccountRoutes } from './server/accountRoutes';
 import { addCatalogueRoutes } from './server/catalogueRoutes';
 import { addChatRoutes } from './server/chatRoutes';
+import { FakeChatServer } from './server/FakeChatServer';
+import { FakeServer } from './server/FakeServer';
 import { addLocationRoutes } from './server/locationRoutes';
 import { addNewsRoutes } from './server/newsRoutes';
 import { addVisitRoutes } from './server/visitRoutes';
-
-import type { Services } from '@/services';
+import { addWeatherRoutes } from './server/weatherRoutes';
 
 /** A fake phone and a fake server. Both outlive a restart of the app. */
 export function createEnvironment() {
@@ -33,6 +34,7 @@ export function createEnvironment() {
   const services = {
     api: { origin: 'https://api.test', fetch: server.fetch },
     attachments: new FakeAttachmentStore(),
+    crashReporter: new FakeCrashReporter(),
     fileCache: new FakeFileCache(network),
     geolocation: new FakeGeolocation(),
     mediaPicker: new FakeMediaPicker(),

@@ -25,6 +25,9 @@ export const sizes = {
   gutter: 20,
   /** The height by which the tab bar's raised circle overlaps a screen, plus a margin. */
   tabBarOverlap: 32,
+  sideNavigationWidth: 248,
+  maxContentWidth: 760,
+  maxGridWidth: 1120,
 };
 
 export const shadows = {

@@ -1,6 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { usePageTitle } from '@/navigation/usePageTitle';
+
 import { BackButton } from './BackButton';
 import { Text } from './Text';
 
@@ -15,6 +17,7 @@ export function ScreenHeader({
   action,
   onBack,
 }: HeaderProps & { onBack?: () => void }): ReactElement {
+  usePageTitle(title);
   return (
     <View className="flex-row items-center gap-3 px-gutter py-2">
       <BackButton onPress={onBack} />
@@ -28,6 +31,7 @@ export function ScreenHeader({
 
 /** The header of a tab: a large title on the left. */
 export function TabHeader({ title, action }: HeaderProps): ReactElement {
+  usePageTitle(title);
   return (
     <View className="min-h-[60px] flex-row items-center justify-between gap-3 px-gutter py-2">
       <Text role="heading" variant="title">

@@ -5,6 +5,7 @@ import type { Services } from '@/services';
 import { createPlatformServices } from '@/services/platform';
 
 import { apiOrigin } from './apiOrigin';
+import { DemoNotice } from './DemoNotice';
 import { DevelopmentNotifications } from './DevelopmentNotifications';
 import { PushBanner } from './PushBanner';
 
@@ -19,6 +20,7 @@ const services: Services = {
 export function DevelopmentApp(): ReactElement {
   return (
     <App services={services}>
+      <DemoNotice />
       <PushBanner service={notifications} />
     </App>
   );

@@ -1,5 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
+import { DEMO_NOTICE_DISMISSED_KEY } from '@/dev/app/demoNoticeKey';
 import type { Language } from '@/domain/language';
 import { createI18n } from '@/i18n/createI18n';
 import { TOKEN_KEY } from '@/services/tokenStorage';
@@ -46,6 +47,7 @@ export class AppDriver {
   }
 
   async open(path = '/') {
+    await this.seedStorage([[DEMO_NOTICE_DISMISSED_KEY, 'true']]);
     await this.page.goto(path);
     await expect(
       this.page.locator('#root').getByText(/\S/).filter({ visible: true }).first(),

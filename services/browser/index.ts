@@ -1,23 +1,24 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-
 import type { Services } from '..';
 import { createApiConnection } from '../apiConnection';
+import { createSentryCrashReporter } from '../sentryCrashReporter';
 import { createSocketIoChatSocket } from '../socketIoChatSocket';
 
 import { createBrowserAttachmentStore } from './attachmentStore';
 import { createBrowserFileCache } from './fileCache';
 import { browserGeolocation } from './geolocation';
-import { createBrowserMediaUploader } from './mediaUploader';
 import { browserMediaPicker } from './mediaPicker';
+import { createBrowserMediaUploader } from './mediaUploader';
 import { browserNetworkMonitor } from './networkMonitor';
 import { browserNotifications } from './notifications';
 import { browserSharing } from './sharing';
+import { browserStorage } from './storage';
 import { browserTokenStorage } from './tokenStorage';
 
-export function createBrowserServices(apiOrigin: string): Services {
+export function createBrowserServices(apiOrigin: string, sentryDsn?: string): Services {
   return {
     api: createApiConnection(apiOrigin),
     attachments: createBrowserAttachmentStore(),
+    crashReporter: createSentryCrashReporter(sentryDsn),
     fileCache: createBrowserFileCache(apiOrigin),
     geolocation: browserGeolocation,
     mediaPicker: browserMediaPicker,
@@ -25,7 +26,7 @@ export function createBrowserServices(apiOrigin: string): Services {
     notifications: browserNotifications,
     sharing: browserSharing,
     socket: createSocketIoChatSocket(apiOrigin),
-    storage: AsyncStorage,
+    storage: browserStorage,
     tokenStorage: browserTokenStorage,
     uploader: createBrowserMediaUploader(apiOrigin),
   };

@@ -1,12 +1,11 @@
 import { nanoid } from '@reduxjs/toolkit';
 
-import type { KeyValueStorage } from '@/services/keyValueStorage';
+import { CACHE_KEY_PREFIX, type KeyValueStorage } from '@/services/keyValueStorage';
 
 import type { CacheEntry } from './cacheEntry';
 
-const KEY_PREFIX = 'cache.';
-const HEADER_PREFIX = `${KEY_PREFIX}header.v1.`;
-const CHUNK_PREFIX = `${KEY_PREFIX}chunk.`;
+const HEADER_PREFIX = `${CACHE_KEY_PREFIX}header.v1.`;
+const CHUNK_PREFIX = `${CACHE_KEY_PREFIX}chunk.`;
 
 /** At most 3 UTF-8 bytes each, so a value stays under 1 MB. Android cannot read 2 MB. */
 const MAX_CHUNK_LENGTH = 300_000;
@@ -38,7 +37,9 @@ export class CacheStorage {
 
   /** Returns every readable entry, and deletes corrupt entries and unreferenced chunks. */
   async loadEntries(): Promise<CacheEntry[]> {
-    const keys = (await this.storage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
+    const keys = (await this.storage.getAllKeys()).filter((key) =>
+      key.startsWith(CACHE_KEY_PREFIX),
+    );
     const headerKeys = keys.filter((key) => key.startsWith(HEADER_PREFIX));
     await Promise.allSettled(headerKeys.map((key) => this.loadEntry(key)));
 

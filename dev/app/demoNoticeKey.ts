@@ -1,0 +1,1 @@
+export const DEMO_NOTICE_DISMISSED_KEY = 'dev.demo-notice-dismissed';

@@ -13,12 +13,15 @@ from terrafolia.alerts.schemas import AlertPageResponse, AlertResponse
 from terrafolia.news.models import NewsItem
 from terrafolia.news.service import NEWS_CURSORS, build_news_responses, limit_to_page
 
+# Built once, because constructing the subqueries is slow.
+IS_IN_AUDIENCE = build_audience_condition(col(Alert.news_item_id))
+
 
 def build_visibility_condition(user_id: UUID) -> ColumnElement[bool]:
     return and_(
         col(Alert.user_id) == user_id,
         col(UserAccount.id) == Alert.user_id,
-        build_audience_condition(col(Alert.news_item_id)),
+        IS_IN_AUDIENCE,
     )
 
 

@@ -18,7 +18,10 @@ export interface NotificationService {
   openSettings(): Promise<void>;
   /** Rejects without a connection, and in a build that has no push credentials. */
   getToken(): Promise<string>;
-  /** Removes the notifications on display and stops delivery until the next `getToken`. */
+  /**
+   * Removes the notifications on display and stops delivery until the next `getToken`. On Android
+   * it rejects without a connection.
+   */
   unregister(): Promise<void>;
   /** Returns the unsubscribe function. */
   subscribe(listener: NotificationListener): () => void;

@@ -12,6 +12,12 @@ export const sessionExpired = createAction('session/expired');
 /** Every slice that holds account data clears it. */
 export const signedOut = createAction('session/signedOut');
 
+/** The phone holds data that its signed-in user, if there is one, does not own. */
+export const orphanedDataFound = createAction('session/orphanedDataFound');
+
+/** For data that only an account can have. What a guest can have too is cleared on `signedOut`. */
+export const isAccountDataDiscarded = isAnyOf(signedOut, orphanedDataFound);
+
 /** Matches the moments at which deferred network work should be attempted. */
 export const isSyncTrigger = isAnyOf(
   appStarted,

@@ -5,17 +5,22 @@ import type { Services } from '@/services';
 
 import { accountApi } from './api/generated/accountApi';
 import { publicApi } from './api/generated/publicApi';
+import { sliceWriteStatusChanged } from './cache/cacheStatusSlice';
 import { persistCache } from './cache/persistCache';
 import { addListeners } from './listeners';
+import { createRetryingStorage } from './retryingStorage';
 import { createRootReducer } from './rootReducer';
-import { tokenRestored } from './session/sessionSlice';
+import { restoreSession } from './session/restoreSession';
 import type { AppDispatch, AppStore, RootState } from './types';
 
 /** Creates the store and restores everything that is on the phone. It makes no request. */
 export async function openStore(services: Services): Promise<AppStore> {
   const listeners = createListenerMiddleware<RootState, AppDispatch, Services>({ extra: services });
-  const store = configureStore({
-    reducer: createRootReducer(services.storage),
+  const sliceStorage = createRetryingStorage(services.storage, (hasFailed): void => {
+    store.dispatch(sliceWriteStatusChanged({ hasFailed }));
+  });
+  const store: AppStore = configureStore({
+    reducer: createRootReducer(sliceStorage),
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({
         thunk: { extraArgument: services },
@@ -34,7 +39,7 @@ export async function openStore(services: Services): Promise<AppStore> {
     new Promise<void>((resolve) => persistStore(store, null, resolve)),
     persistCache(store, services.storage),
   ]);
-  store.dispatch(tokenRestored(token));
+  store.dispatch(restoreSession(token));
   addListeners(listeners.startListening);
   return store;
 }

@@ -1,7 +1,5 @@
 import type { Reducer } from '@reduxjs/toolkit';
-import { persistReducer, type PersistConfig } from 'redux-persist';
-
-import type { KeyValueStorage } from '@/services/keyValueStorage';
+import { persistReducer, type PersistConfig, type Storage } from 'redux-persist';
 
 /**
  * Stores a slice under its own key. A change to a released slice's shape needs a higher `version`
@@ -9,7 +7,7 @@ import type { KeyValueStorage } from '@/services/keyValueStorage';
  */
 export function persistSlice<State>(
   slice: { name: string; reducer: Reducer<State> },
-  storage: KeyValueStorage,
+  storage: Storage,
   options: Pick<PersistConfig<State>, 'blacklist' | 'version' | 'migrate' | 'transforms'> = {},
 ): Reducer<State> {
   // With the default timeout, a slow read is treated as empty and then overwritten.

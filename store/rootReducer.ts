@@ -1,9 +1,9 @@
 import { combineReducers, type Reducer, type StateFromReducersMapObject } from '@reduxjs/toolkit';
+import type { Storage } from 'redux-persist';
 
-import type { KeyValueStorage } from '@/services/keyValueStorage';
-
-import { alertsApi } from './alerts/alertsApi';
 import { alertsSlice } from './alerts/alertsSlice';
+import { accountApi } from './api/generated/accountApi';
+import { publicApi } from './api/generated/publicApi';
 import { cacheStatusSlice } from './cache/cacheStatusSlice';
 import { entityTagsSlice } from './cache/entityTagsSlice';
 import { chatSlice } from './chat/chatSlice';
@@ -13,7 +13,6 @@ import { fieldsSlice } from './fields/fieldsSlice';
 import { identifierSlice } from './identifier/identifierSlice';
 import { locationSlice } from './location/locationSlice';
 import { networkSlice } from './network/networkSlice';
-import { newsApi } from './news/newsApi';
 import { notificationsSlice } from './notifications/notificationsSlice';
 import { offlineSlice } from './offline/offlineSlice';
 import { outboxSlice } from './outbox/outboxSlice';
@@ -24,9 +23,8 @@ import { sessionSlice } from './session/sessionSlice';
 import { visitDraftSlice } from './visits/visitDraftSlice';
 
 const reducers = {
-  // Injecting endpoints returns the same reducers, with types that include those endpoints.
-  accountApi: alertsApi.reducer,
-  publicApi: newsApi.reducer,
+  accountApi: accountApi.reducer,
+  publicApi: publicApi.reducer,
   alerts: alertsSlice.reducer,
   cacheStatus: cacheStatusSlice.reducer,
   chat: chatSlice.reducer,
@@ -47,7 +45,7 @@ const reducers = {
 
 export type RootState = StateFromReducersMapObject<typeof reducers>;
 
-export function createRootReducer(storage: KeyValueStorage): Reducer<RootState> {
+export function createRootReducer(storage: Storage): Reducer<RootState> {
   return combineReducers({
     ...reducers,
     alerts: persistSlice(alertsSlice, storage),

@@ -62,7 +62,7 @@ test('a guest registers no token', async () => {
   expect(phone.isRegistered).toBe(false);
 });
 
-test('signing out offline unregisters the phone', async () => {
+test('signing out offline unregisters the phone once it is online', async () => {
   signIn(environment);
   phone.permission = 'granted';
   await renderApp(environment, 'profile');
@@ -71,6 +71,7 @@ test('signing out offline unregisters the phone', async () => {
 
   await press(/Sign out/);
   await userEvent.press(await screen.findByLabelText('Sign out'));
+  await setOnline(environment, true);
 
   await waitFor(() => expect(phone.isRegistered).toBe(false));
 });

@@ -76,3 +76,9 @@ test('a token is requested only after a pending unregistration', async () => {
 
   expect(await token).toBe('ExponentPushToken[a]');
 });
+
+test('a failed unregistration rejects, so that it can be repeated', async () => {
+  mocks.unregisterForNotificationsAsync.mockRejectedValueOnce(new Error('SERVICE_NOT_AVAILABLE'));
+
+  await expect(deviceNotifications.unregister()).rejects.toThrow('SERVICE_NOT_AVAILABLE');
+});

@@ -36,11 +36,12 @@ export const deviceNotifications: NotificationService = {
   },
 
   async unregister() {
+    const unregistration = Notifications.unregisterForNotificationsAsync();
     pendingUnregistration = Promise.allSettled([
       Notifications.dismissAllNotificationsAsync(),
-      Notifications.unregisterForNotificationsAsync(),
+      unregistration,
     ]);
-    await pendingUnregistration;
+    await unregistration;
   },
 
   subscribe(listener) {

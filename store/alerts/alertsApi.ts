@@ -1,5 +1,5 @@
+import { buildPageRequest, cursorPageOptions, type Cursor } from '../api/cursorPages';
 import { accountApi, type AlertPageResponse } from '../api/generated/accountApi';
-import { cursorPageOptions, type Cursor } from '../news/newsApi';
 
 const invalidateOnSuccess = (_result: unknown, error: unknown): 'Alerts'[] =>
   error ? [] : ['Alerts'];
@@ -15,10 +15,7 @@ export const alertsApi = accountApi
     endpoints: (build) => ({
       listAlertPages: build.infiniteQuery<AlertPageResponse, void, Cursor>({
         infiniteQueryOptions: cursorPageOptions,
-        query: ({ pageParam }) => ({
-          url: '/api/v1/alerts',
-          params: { cursor: pageParam ?? undefined },
-        }),
+        query: ({ pageParam }) => buildPageRequest('/api/v1/alerts', pageParam),
         providesTags: ['Alerts'],
       }),
     }),

@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { signedOut } from '../actions';
+import { isAccountDataDiscarded } from '../actions';
 
 /** `pendingReadIds` are news items that were opened and that the server has not confirmed yet. */
 const initialState = { pendingReadIds: [] as string[] };
@@ -16,7 +16,7 @@ export const alertsSlice = createSlice({
       state.pendingReadIds = state.pendingReadIds.filter((id) => id !== payload);
     },
   },
-  extraReducers: (builder) => builder.addCase(signedOut, () => initialState),
+  extraReducers: (builder) => builder.addMatcher(isAccountDataDiscarded, () => initialState),
   selectors: { selectPendingReadIds: (state) => state.pendingReadIds },
 });
 

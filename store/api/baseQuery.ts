@@ -1,5 +1,6 @@
 import {
   fetchBaseQuery,
+  type BaseQueryApi,
   type BaseQueryFn,
   type FetchArgs,
   type FetchBaseQueryError,
@@ -10,7 +11,17 @@ import type { Services } from '@/services';
 
 import { sessionExpired } from '../actions';
 
+import { isPagedData } from './cursorPages';
+
 const REQUEST_TIMEOUT_MS = 15_000;
+/** The timeout includes the transfer, and these lists grow with the catalogue. */
+const LARGE_LIST_TIMEOUT_MS = 60_000;
+const LARGE_LIST_ENDPOINTS = [
+  'listDisorders',
+  'listDocuments',
+  'listProducts',
+  'listRecommendations',
+];
 
 type BaseQuery = BaseQueryFn<FetchArgs, unknown, FetchBaseQueryError, object, FetchBaseQueryMeta>;
 
@@ -21,25 +32,33 @@ interface QueryState {
   publicApi: { queries: Record<string, { data?: unknown } | undefined> };
 }
 
-function createRequestSender(services: Services, headers: Record<string, string>): BaseQuery {
+function createRequestSender(api: BaseQueryApi, headers: Record<string, string>): BaseQuery {
+  const connection = (api.extra as Services).api;
+  const isLargeList = LARGE_LIST_ENDPOINTS.includes(api.endpoint);
   return fetchBaseQuery({
-    baseUrl: services.api.origin,
-    fetchFn: services.api.fetch,
-    timeout: REQUEST_TIMEOUT_MS,
+    baseUrl: connection.origin,
+    fetchFn: connection.fetch,
+    timeout: isLargeList ? LARGE_LIST_TIMEOUT_MS : REQUEST_TIMEOUT_MS,
     headers,
   });
 }
 
-/** Sends no token. A cached list is revalidated by its ETag, and a 304 returns that list. */
+/** The cached response that has the ETag. Of a paged list, that is only the first page. */
+function findCachedBody(cachedData: unknown, { params }: FetchArgs): unknown {
+  if (!isPagedData(cachedData)) return cachedData;
+  return params?.cursor ? undefined : cachedData.pages[0];
+}
+
+/** Sends no token. A cached response is revalidated by its ETag, and a 304 returns it. */
 export const publicBaseQuery: BaseQuery = async (args, api, options) => {
   const { entityTags, publicApi } = api.getState() as QueryState;
   const cacheKey = api.queryCacheKey ?? '';
-  const cachedData = publicApi.queries[cacheKey]?.data;
-  const entityTag = Array.isArray(cachedData) ? entityTags[cacheKey] : undefined;
+  const cachedBody = findCachedBody(publicApi.queries[cacheKey]?.data, args);
+  const entityTag = cachedBody === undefined ? undefined : entityTags[cacheKey];
 
   const headers: Record<string, string> = entityTag ? { 'If-None-Match': entityTag } : {};
-  const result = await createRequestSender(api.extra as Services, headers)(args, api, options);
-  return result.error?.status === 304 ? { data: cachedData, meta: result.meta } : result;
+  const result = await createRequestSender(api, headers)(args, api, options);
+  return result.error?.status === 304 ? { data: cachedBody, meta: result.meta } : result;
 };
 
 export const accountBaseQuery: BaseQuery = async (args, api, options) => {
@@ -47,7 +66,7 @@ export const accountBaseQuery: BaseQuery = async (args, api, options) => {
   const token = getToken();
 
   const headers: Record<string, string> = token ? { Authorization: `Bearer ${token}` } : {};
-  const result = await createRequestSender(api.extra as Services, headers)(args, api, options);
+  const result = await createRequestSender(api, headers)(args, api, options);
   // A 401 for a token that was replaced meanwhile says nothing about the new one.
   if (result.error?.status === 401 && getToken() === token) api.dispatch(sessionExpired());
   return result;

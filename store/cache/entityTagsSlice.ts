@@ -4,7 +4,11 @@ import type { FetchBaseQueryMeta } from '@reduxjs/toolkit/query';
 import { cacheRestored } from './rehydration';
 
 interface QueryFulfilledAction extends UnknownAction {
-  meta: { arg: { queryCacheKey: string }; baseQueryMeta?: FetchBaseQueryMeta };
+  meta: {
+    /** `direction` is set when a further page of a list was fetched. */
+    arg: { queryCacheKey: string; direction?: string };
+    baseQueryMeta?: FetchBaseQueryMeta;
+  };
 }
 
 function isPublicQueryFulfilled(action: UnknownAction): action is QueryFulfilledAction {
@@ -22,6 +26,7 @@ export const entityTagsSlice = createSlice({
         Object.fromEntries(payload.map((entry) => [entry.cacheKey, entry.entityTag])),
       )
       .addMatcher(isPublicQueryFulfilled, (state, { meta }) => {
+        if (meta.arg.direction) return;
         state[meta.arg.queryCacheKey] =
           meta.baseQueryMeta?.response?.headers.get('ETag') ?? undefined;
       }),

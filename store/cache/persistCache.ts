@@ -6,6 +6,7 @@ import { API_NAMES, type CacheEntry } from './cacheEntry';
 import { cacheWriteFinished } from './cacheStatusSlice';
 import { CacheStorage } from './CacheStorage';
 import { PERSISTED_ENDPOINTS } from './persistedEndpoints';
+import { pruneEntries } from './pruneEntries';
 import { cacheRestored } from './rehydration';
 
 function selectCacheEntries(state: RootState): CacheEntry[] {
@@ -22,7 +23,8 @@ function selectCacheEntries(state: RootState): CacheEntry[] {
 /** Restores stored responses into `store`, then mirrors every change back to `storage`. */
 export async function persistCache(store: AppStore, storage: KeyValueStorage): Promise<void> {
   const cacheStorage = new CacheStorage(storage);
-  store.dispatch(cacheRestored(await cacheStorage.loadEntries().catch(() => [])));
+  const storedEntries = await cacheStorage.loadEntries().catch(() => []);
+  store.dispatch(cacheRestored(pruneEntries(storedEntries, Date.now())));
 
   let savedState = store.getState();
   let isSaving = false;

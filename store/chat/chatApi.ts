@@ -1,17 +1,12 @@
+import { buildPageRequest, cursorPageOptions, type Cursor } from '../api/cursorPages';
 import { accountApi, type ConversationPageResponse } from '../api/generated/accountApi';
 
 export const chatApi = accountApi
   .injectEndpoints({
     endpoints: (build) => ({
-      listConversationPages: build.infiniteQuery<ConversationPageResponse, void, string | null>({
-        infiniteQueryOptions: {
-          initialPageParam: null,
-          getNextPageParam: (page) => page.nextCursor,
-        },
-        query: ({ pageParam }) => ({
-          url: '/api/v1/conversations',
-          params: { cursor: pageParam ?? undefined },
-        }),
+      listConversationPages: build.infiniteQuery<ConversationPageResponse, void, Cursor>({
+        infiniteQueryOptions: cursorPageOptions,
+        query: ({ pageParam }) => buildPageRequest('/api/v1/conversations', pageParam),
       }),
     }),
   })

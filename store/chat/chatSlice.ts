@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { mergeMessages, mergePage } from '@/domain/messageHistory';
 
-import { signedOut } from '../actions';
+import { isAccountDataDiscarded } from '../actions';
 import { accountApi, type MessageResponse } from '../api/generated/accountApi';
 import type { UnreadUpdateEvent } from '../api/generated/socketEvents';
 
@@ -60,7 +60,7 @@ export const chatSlice = createSlice({
   },
   extraReducers: (builder) =>
     builder
-      .addCase(signedOut, () => initialState)
+      .addMatcher(isAccountDataDiscarded, () => initialState)
       .addMatcher(accountApi.endpoints.listMessages.matchFulfilled, (state, { meta, payload }) => {
         const { conversationId } = meta.arg.originalArgs;
         const thread = advanceThread(state, conversationId, payload.items.at(-1)?.sequence ?? 0);

@@ -4,6 +4,8 @@ import type { Thread } from './chatSlice';
 
 const MAX_STORED_THREAD_COUNT = 20;
 const MAX_STORED_MESSAGE_COUNT = 40;
+/** At most 3 UTF-8 bytes each, so the slice stays under 1 MB. Android cannot read 2 MB. */
+const MAX_STORED_LENGTH = 250_000;
 
 type Threads = Record<string, Thread>;
 
@@ -12,17 +14,23 @@ function getLastMessageTime({ messages }: Thread): number {
 }
 
 function selectRecentHistory(threads: Threads): Threads {
-  const entries = Object.entries(threads)
+  const latestEntries = Object.entries(threads)
     .sort(([, first], [, second]) => getLastMessageTime(second) - getLastMessageTime(first))
-    .slice(0, MAX_STORED_THREAD_COUNT)
-    .map(([id, thread]) => [
-      id,
-      { ...thread, messages: thread.messages.slice(-MAX_STORED_MESSAGE_COUNT) },
-    ]);
-  return Object.fromEntries(entries);
+    .slice(0, MAX_STORED_THREAD_COUNT);
+
+  const history: Threads = {};
+  let storedLength = 0;
+  for (const [id, thread] of latestEntries) {
+    const recentThread = { ...thread, messages: thread.messages.slice(-MAX_STORED_MESSAGE_COUNT) };
+    // redux-persist encodes each field twice.
+    storedLength += JSON.stringify(JSON.stringify(recentThread)).length;
+    if (storedLength > MAX_STORED_LENGTH) break;
+    history[id] = recentThread;
+  }
+  return history;
 }
 
-/** Stores only recent history for offline reading, because Android cannot read a 2 MB value. */
+/** Stores only recent history for offline reading. */
 export const threadsTransform = createTransform(selectRecentHistory, null, {
   whitelist: ['threads'],
 });

@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { signedOut } from '../actions';
+import { isAccountDataDiscarded } from '../actions';
 import { pendingChangesSaved } from '../profile/actions';
 
 export type FavouriteKind = 'crop' | 'product';
@@ -34,7 +34,7 @@ export const favouritesSlice = createSlice({
         removeSentChanges(state.crop, request.favouriteCropIds);
         removeSentChanges(state.product, request.favouriteProductIds);
       })
-      .addCase(signedOut, () => initialState),
+      .addMatcher(isAccountDataDiscarded, () => initialState),
 });
 
 export const { favouriteChanged } = favouritesSlice.actions;

@@ -1,11 +1,5 @@
+import { buildPageRequest, cursorPageOptions, type Cursor } from '../api/cursorPages';
 import { publicApi, type NewsPageResponse } from '../api/generated/publicApi';
-
-export type Cursor = string | null;
-
-export const cursorPageOptions = {
-  initialPageParam: null as Cursor,
-  getNextPageParam: (page: { nextCursor: Cursor }): Cursor => page.nextCursor,
-};
 
 export const newsApi = publicApi.injectEndpoints({
   endpoints: (build) => ({
@@ -13,10 +7,7 @@ export const newsApi = publicApi.injectEndpoints({
       // Home revalidates the feed often, and must not fetch every page that was ever read.
       infiniteQueryOptions: { ...cursorPageOptions, refetchCachedPages: false },
       providesTags: ['News'],
-      query: ({ pageParam }) => ({
-        url: '/api/v1/news',
-        params: { cursor: pageParam ?? undefined },
-      }),
+      query: ({ pageParam }) => buildPageRequest('/api/v1/news', pageParam),
     }),
   }),
 });

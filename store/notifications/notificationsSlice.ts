@@ -10,9 +10,15 @@ interface NotificationsState {
   permission: NotificationPermission | null;
   /** The explanation that precedes the system's question. It is shown once per account. */
   prompt: 'notDue' | 'due' | 'answered';
+  /** The last account signed out, and its pushes may still be delivered to this phone. */
+  isUnregistrationPending: boolean;
 }
 
-const initialState: NotificationsState = { permission: null, prompt: 'notDue' };
+const initialState: NotificationsState = {
+  permission: null,
+  prompt: 'notDue',
+  isUnregistrationPending: false,
+};
 
 export const notificationsSlice = createSlice({
   name: 'notifications',
@@ -24,6 +30,10 @@ export const notificationsSlice = createSlice({
     promptAnswered(state) {
       state.prompt = 'answered';
     },
+    /** The device has unregistered, or its token has moved to the next account. */
+    previousRegistrationEnded(state) {
+      state.isUnregistrationPending = false;
+    },
   },
   extraReducers: (builder) =>
     builder
@@ -32,6 +42,7 @@ export const notificationsSlice = createSlice({
       })
       .addCase(signedOut, (state) => {
         state.prompt = 'notDue';
+        state.isUnregistrationPending = true;
       }),
   selectors: {
     selectNotificationPermission: (state) => state.permission,
@@ -39,5 +50,6 @@ export const notificationsSlice = createSlice({
   },
 });
 
-export const { permissionChecked, promptAnswered } = notificationsSlice.actions;
+export const { permissionChecked, promptAnswered, previousRegistrationEnded } =
+  notificationsSlice.actions;
 export const { selectNotificationPermission, selectIsPromptVisible } = notificationsSlice.selectors;

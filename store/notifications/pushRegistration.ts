@@ -2,10 +2,10 @@ import { isAnyOf } from '@reduxjs/toolkit';
 
 import { isSyncTrigger, signedOut } from '../actions';
 import { patchProfile } from '../profile/profileThunks';
-import { selectActiveUser, sessionStarted } from '../session/sessionSlice';
+import { selectActiveUser, selectUser, sessionStarted } from '../session/sessionSlice';
 import type { AppThunk, StartListening } from '../types';
 
-import { permissionChecked, promptAnswered } from './notificationsSlice';
+import { permissionChecked, previousRegistrationEnded, promptAnswered } from './notificationsSlice';
 
 export function requestNotificationPermission(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { notifications }) => {
@@ -33,13 +33,21 @@ export function addPushListeners(startListening: StartListening): void {
       const pushToken = await extra.notifications.getToken().catch(() => null);
       if (!pushToken || !selectActiveUser(getState())) return;
       // A failure is repeated at the next trigger.
-      await dispatch(patchProfile({ pushToken })).catch(() => undefined);
+      const user = await dispatch(patchProfile({ pushToken })).catch(() => null);
+      if (user) dispatch(previousRegistrationEnded());
     },
   });
 
-  // After an offline sign-out the server still holds the token, so the device also unregisters.
+  // After an offline sign-out the server still holds the token, so the device unregisters itself.
+  // That needs a connection on Android, and is repeated until it succeeds.
   startListening({
-    actionCreator: signedOut,
-    effect: (_action, { extra }) => extra.notifications.unregister(),
+    predicate: (action, state) =>
+      (signedOut.match(action) || isSyncTrigger(action)) &&
+      state.notifications.isUnregistrationPending &&
+      !selectUser(state),
+    async effect(_action, { dispatch, extra }) {
+      const [result] = await Promise.allSettled([extra.notifications.unregister()]);
+      if (result.status === 'fulfilled') dispatch(previousRegistrationEnded());
+    },
   });
 }

@@ -5,7 +5,12 @@ import { selectFavouriteProductIds } from '../favourites/selectors';
 import { selectLocation } from '../location/locationSlice';
 import type { RootState, StartListening } from '../types';
 
-import { clearRequested, downloadRequested, syncFinished } from './offlineSlice';
+import {
+  catalogueRefreshed,
+  clearRequested,
+  downloadRequested,
+  syncFinished,
+} from './offlineSlice';
 import { syncCatalogue } from './syncCatalogue';
 
 /** Within this time of a full refresh, a sync fetches only the lists that it lacks. */
@@ -33,6 +38,16 @@ function shouldSync(action: UnknownAction, state: RootState, previousState: Root
 }
 
 export function addOfflineListeners(startListening: StartListening): void {
+  // Outlives a sync that fails or is cancelled, so that the next one completes the refresh.
+  let shouldRevalidate = false;
+
+  startListening({
+    actionCreator: catalogueRefreshed,
+    effect: () => {
+      shouldRevalidate = false;
+    },
+  });
+
   startListening({
     predicate: shouldSync,
     effect: async (action, { cancelActiveListeners, dispatch, extra, getState, signal }) => {
@@ -43,9 +58,8 @@ export function addOfflineListeners(startListening: StartListening): void {
         return;
       }
       const isStale = Date.now() - (getState().offline.refreshedAt ?? 0) > REFRESH_INTERVAL_MS;
-      await dispatch(
-        syncCatalogue({ shouldRevalidate: isStale || requiresRefresh(action), signal }),
-      );
+      shouldRevalidate ||= isStale || requiresRefresh(action);
+      await dispatch(syncCatalogue({ shouldRevalidate, signal }));
     },
   });
 }

@@ -23,8 +23,14 @@ function selectCropIdsWithDisorders(state: RootState): string[] {
     .flatMap(({ cropId }) => cropId ?? []);
 }
 
-/** Fetches every missing list, and cached ones if `shouldRevalidate`. Rejects if a request fails. */
-export function refreshCatalogue(shouldRevalidate: boolean): AppThunk<Promise<OfflineCatalogue>> {
+/**
+ * Fetches every missing list, and cached ones if `shouldRevalidate`. Rejects if a request fails.
+ * The result is incomplete once `signal` has aborted.
+ */
+export function refreshCatalogue(
+  shouldRevalidate: boolean,
+  signal: AbortSignal,
+): AppThunk<Promise<OfflineCatalogue>> {
   return async (dispatch, getState) => {
     const options = { subscribe: false, forceRefetch: shouldRevalidate };
     const [crops, products, documents, libraryItems] = await Promise.all([
@@ -46,6 +52,7 @@ export function refreshCatalogue(shouldRevalidate: boolean): AppThunk<Promise<Of
     ]);
     const disorders: DisorderResponse[] = [];
     await forEachConcurrently([...cropIds], async (cropId) => {
+      if (signal.aborted) return;
       const request = dispatch(endpoints.listDisorders.initiate({ cropId }, options));
       disorders.push(...(await request.unwrap()));
     });

@@ -1,8 +1,10 @@
 import { createEnvironment } from '@/test/environment';
-import { openTestStore, waitForBackgroundWork } from '@/test/openTestStore';
-import { signIn } from '@/test/renderApp';
+import { buildDisorder, buildDisorderImage } from '@/test/factories/catalogue';
+import { flushPendingWork, openTestStore } from '@/test/openTestStore';
+import { signIn } from '@/test/accounts';
 
-import { refreshRequested } from '../actions';
+import { appForegrounded, refreshRequested } from '../actions';
+import { getErrorCode } from '../api/errors';
 import { publicApi } from '../api/generated/publicApi';
 
 import { downloadDocument } from './downloadDocument';
@@ -20,14 +22,9 @@ beforeEach(() => {
   fileCache = environment.services.fileCache;
 });
 
-async function dispatchAndWait(store, action) {
-  store.dispatch(action);
-  await waitForBackgroundWork();
-}
-
 async function setNetworkStatus(changes) {
   environment.services.network.setStatus(changes);
-  await waitForBackgroundWork();
+  await flushPendingWork();
 }
 
 function selectDisorders(store, cropId) {
@@ -62,7 +59,7 @@ test('full images are downloaded when the connection becomes unmetered', async (
 test('a request downloads full images on a metered connection', async () => {
   const store = await openTestStore(environment);
 
-  await dispatchAndWait(store, downloadRequested());
+  await store.dispatchAndFlush(downloadRequested());
 
   expect(fileCache.storedUrls).toContain(FULL_IMAGE);
   expect(store.getState().offline.outcome).toBe('complete');
@@ -89,7 +86,7 @@ test('a replaced sheet that was opened is downloaded again and the old file dele
   await store.dispatch(downloadDocument(SAFETY_SHEET));
   environment.catalogue.documents[0].fileUrl = '/files/revision-2.pdf';
 
-  await dispatchAndWait(store, refreshRequested());
+  await store.dispatchAndFlush(refreshRequested());
 
   const storedSheets = [...fileCache.storedUrls].filter((url) => url.endsWith('.pdf'));
   expect(storedSheets).toEqual(['/files/revision-2.pdf']);
@@ -100,7 +97,7 @@ test('a withdrawn crop loses its disorders and their images', async () => {
   environment.catalogue.crops = environment.catalogue.crops.filter(({ id }) => id !== 'grapevine');
   environment.catalogue.disorders = [];
 
-  await dispatchAndWait(store, refreshRequested());
+  await store.dispatchAndFlush(refreshRequested());
 
   expect(selectDisorders(store, 'grapevine')).toEqual([]);
   expect(fileCache.storedUrls).not.toContain(THUMBNAIL);
@@ -110,7 +107,7 @@ test('a failed refresh deletes no file', async () => {
   const store = await openTestStore(environment);
   environment.server.failRoute('GET /disorders');
 
-  await dispatchAndWait(store, refreshRequested());
+  await store.dispatchAndFlush(refreshRequested());
 
   expect(fileCache.storedUrls).toContain(THUMBNAIL);
 });
@@ -138,9 +135,71 @@ test('an interrupted sync resumes with only the missing file', async () => {
 
 test('cleared files are not downloaded again unprompted', async () => {
   const store = await openTestStore(environment);
-  await dispatchAndWait(store, clearRequested());
+  await store.dispatchAndFlush(clearRequested());
 
-  await dispatchAndWait(store, refreshRequested());
+  await store.dispatchAndFlush(refreshRequested());
 
   expect(fileCache.storedUrls.size).toBe(0);
+});
+
+describe('a refresh that did not finish', () => {
+  const NEW_THUMBNAIL = '/files/new.thumb.webp';
+  let store;
+
+  beforeEach(async () => {
+    store = await openTestStore(environment);
+    environment.catalogue.disorders.push(
+      buildDisorder({ id: 'new', images: [buildDisorderImage('new')] }),
+    );
+  });
+
+  test('is completed by the sync that cancels it', async () => {
+    environment.server.delayRoute('GET /library-items', 1000);
+    await store.dispatchAndFlush(refreshRequested());
+    const refreshedAt = store.getState().offline.refreshedAt;
+
+    await setNetworkStatus({ isUnmetered: true });
+    await jest.advanceTimersByTimeAsync(3000);
+
+    expect(fileCache.storedUrls).toContain(NEW_THUMBNAIL);
+    expect(store.getState().offline.refreshedAt).toBeGreaterThan(refreshedAt);
+  });
+
+  test('is repeated when the app returns to the foreground', async () => {
+    environment.server.failRoute('GET /crops');
+    await store.dispatchAndFlush(refreshRequested());
+    environment.server.addRoute('GET /crops', () => environment.catalogue.crops);
+
+    await store.dispatchAndFlush(appForegrounded());
+
+    expect(fileCache.storedUrls).toContain(NEW_THUMBNAIL);
+  });
+});
+
+test('returning to the foreground soon after a refresh requests no list', async () => {
+  const store = await openTestStore(environment);
+  environment.server.requests = [];
+
+  await store.dispatchAndFlush(appForegrounded());
+
+  expect(environment.server.requests).toEqual([]);
+});
+
+test('a large list that takes 40 seconds on a weak signal is stored', async () => {
+  environment.server.delayRoute('GET /disorders', 40_000);
+
+  const store = await openTestStore(environment);
+  await jest.advanceTimersByTimeAsync(40_000);
+
+  expect(selectDisorders(store, 'grapevine')).toHaveLength(3);
+});
+
+test("a captive portal's page is a connection failure, and the cached list stays", async () => {
+  const store = await openTestStore(environment);
+  environment.server.addRoute('GET /crops', () => new Response('<html>Log in</html>'));
+
+  await store.dispatchAndFlush(refreshRequested());
+
+  const { data, error } = publicApi.endpoints.listCrops.select()(store.getState());
+  expect([data, getErrorCode(error)]).toEqual([environment.catalogue.crops, 'network_error']);
 });

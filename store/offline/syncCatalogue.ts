@@ -57,7 +57,7 @@ export function syncCatalogue({
     // Without the server, the phone still holds what the previous sync left.
     let outcome = getState().offline.outcome ?? 'interrupted';
     try {
-      const catalogue = await dispatch(refreshCatalogue(shouldRevalidate));
+      const catalogue = await dispatch(refreshCatalogue(shouldRevalidate, signal));
       if (signal.aborted) return;
       if (shouldRevalidate) dispatch(catalogueRefreshed(Date.now()));
 

@@ -6,6 +6,7 @@ import {
   type MediaProperties,
 } from '@/domain/messageLimits';
 
+import { selectUser } from '../session/sessionSlice';
 import type { AppThunk } from '../types';
 
 import { attachmentAdded, draftTextChanged, messageQueued } from './outboxSlice';
@@ -22,6 +23,7 @@ export function attachMedia(
   files: LocalMedia[],
 ): AppThunk<Promise<string | null>> {
   return async (dispatch, getState, { attachments }) => {
+    const userId = selectUser(getState())?.id;
     const errorCodes: string[] = [];
     for (const file of files) {
       const violation = findMediaViolation(selectDraft(getState(), threadKey).attachments, file);
@@ -29,6 +31,10 @@ export function attachMedia(
       if (fileName === null) {
         errorCodes.push(violation ?? 'file_not_saved');
         continue;
+      }
+      if (selectUser(getState())?.id !== userId) {
+        await Promise.allSettled([attachments.remove(fileName)]);
+        return null;
       }
       const attachment = {
         fileName,

@@ -1,14 +1,13 @@
 /** Exactly one copy arrives, in order and with its media, whatever interrupts the delivery. */
 
 import { createEnvironment, type Environment } from '@/test/environment';
-import { signIn } from '@/test/renderApp';
+import { signIn } from '@/test/accounts';
+import { openTestStore, type TestStore } from '@/test/openTestStore';
 import { getToken } from '@/test/server/accountRoutes';
 
 import { signedOut } from '../actions';
-import { connectLifecycle } from '../connectLifecycle';
-import { openStore } from '../openStore';
+import { selectHasSliceWriteFailed } from '../cache/cacheStatusSlice';
 import { selectIsSessionExpired, sessionStarted } from '../session/sessionSlice';
-import type { AppStore } from '../types';
 
 import { attachMedia, queueDraft } from './drafts';
 import { MAX_RETRY_DELAY_MS } from './outboxListeners';
@@ -25,8 +24,7 @@ const DESTINATION = {
 let environment: Environment;
 let services: Environment['services'];
 let user: ReturnType<typeof signIn>;
-let store: AppStore;
-let disconnectLifecycle: () => void;
+let store: TestStore;
 
 const advanceTime = (durationMs = 100) => jest.advanceTimersByTimeAsync(durationMs);
 const getOutbox = () => selectOutboxMessages(store.getState());
@@ -35,17 +33,7 @@ const getDelivered = () =>
 const getUploadedUris = () => services.uploader.requests.map(({ uri }) => uri);
 
 async function launchApp() {
-  const opening = openStore(services);
-  await advanceTime();
-  store = await opening;
-  disconnectLifecycle = connectLifecycle(store, services.network);
-  await advanceTime();
-}
-
-async function killAndRelaunchApp() {
-  disconnectLifecycle();
-  jest.clearAllTimers();
-  await launchApp();
+  store = await openTestStore(environment);
 }
 
 async function writeMessage(text: string, ...photoUris: string[]) {
@@ -70,16 +58,11 @@ beforeEach(async () => {
   await launchApp();
 });
 
-afterEach(() => {
-  disconnectLifecycle();
-  jest.clearAllTimers();
-});
-
 test('messages written offline survive a restart and arrive in order', async () => {
   services.network.setStatus({ isOnline: false });
   await writeMessage('first', 'a', 'b');
   await writeMessage('second');
-  await killAndRelaunchApp();
+  await launchApp();
 
   services.network.setStatus({ isOnline: true });
   await advanceTime();
@@ -105,7 +88,7 @@ test('an app killed mid-upload uploads only the unfinished file again', async ()
   const messageId = await writeMessage('first', 'a', 'b');
   expect(selectUploadFraction(store.getState(), messageId)).toBe(0.75);
 
-  await killAndRelaunchApp();
+  await launchApp();
 
   expect(getDelivered()).toEqual([['first', 'a', 'b']]);
   expect(getUploadedUris()).toEqual(['a', 'b', 'b']);
@@ -207,7 +190,7 @@ test("a launch deletes unreferenced files and keeps a draft's", async () => {
   await store.dispatch(attachMedia(DESTINATION.threadKey, [{ type: 'photo', uri: 'draft' }]));
   await advanceTime();
 
-  await killAndRelaunchApp();
+  await launchApp();
 
   expect([...services.attachments.files.values()]).toEqual(['draft']);
 });
@@ -221,4 +204,33 @@ test('signing out removes unsent messages, their files and cached images', async
 
   expect(getOutbox()).toEqual([]);
   expect(services.attachments).toMatchObject({ files: new Map(), isImageCacheCleared: true });
+});
+
+test('a message queued on a full disk is stored once there is space', async () => {
+  services.network.setStatus({ isOnline: false });
+  services.storage.isFull = true;
+  await writeMessage('first');
+
+  services.storage.isFull = false;
+  await advanceTime(60_000);
+  await launchApp();
+
+  expect(getOutbox()).toMatchObject([{ text: 'first' }]);
+});
+
+test('pasting megabytes into a draft keeps the stored outbox under 1 MB', async () => {
+  await store.dispatchAndFlush(draftTextChanged({ ...DESTINATION, text: '"'.repeat(3_000_000) }));
+
+  expect(services.storage.values.get('persist:outbox')?.length).toBeLessThan(1_000_000);
+});
+
+test('a failed write of the outbox is reported until it succeeds', async () => {
+  services.storage.isFull = true;
+  await writeMessage('first');
+  expect(selectHasSliceWriteFailed(store.getState())).toBe(true);
+
+  services.storage.isFull = false;
+  await advanceTime(60_000);
+
+  expect(selectHasSliceWriteFailed(store.getState())).toBe(false);
 });

@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { signedOut } from '../actions';
+import { isAccountDataDiscarded } from '../actions';
 import { accountApi } from '../api/generated/accountApi';
 import { messageReceived } from '../chat/chatSlice';
 
@@ -16,6 +16,9 @@ interface OutboxState {
 }
 
 type DraftAction<Fields> = PayloadAction<{ threadKey: string } & Fields>;
+
+/** Far over a message's limit. An unbounded paste could make the stored outbox unreadable. */
+const MAX_DRAFT_LENGTH = 20_000;
 
 const initialState: OutboxState = { messages: [], drafts: {}, activeUpload: null };
 
@@ -38,7 +41,7 @@ export const outboxSlice = createSlice({
   initialState,
   reducers: {
     draftTextChanged(state, { payload }: DraftAction<{ text: string }>) {
-      getDraft(state, payload.threadKey).text = payload.text;
+      getDraft(state, payload.threadKey).text = payload.text.slice(0, MAX_DRAFT_LENGTH);
     },
     attachmentAdded(state, { payload }: DraftAction<{ attachment: Attachment }>) {
       getDraft(state, payload.threadKey).attachments.push(payload.attachment);
@@ -83,8 +86,8 @@ export const outboxSlice = createSlice({
   },
   extraReducers: (builder) =>
     builder
-      .addCase(signedOut, () => initialState)
       .addCase(messageReceived, (state, { payload }) => removeMessages(state, [payload.message.id]))
+      .addMatcher(isAccountDataDiscarded, () => initialState)
       .addMatcher(accountApi.endpoints.listMessages.matchFulfilled, (state, { payload }) =>
         removeMessages(
           state,

@@ -1,7 +1,7 @@
 import { createEnvironment, type Environment } from '@/test/environment';
 import { buildUser } from '@/test/factories/account';
-import { flushPendingWork, openTestStore } from '@/test/openTestStore';
-import { browseAsGuest, signIn } from '@/test/renderApp';
+import { flushPendingWork, openTestStore, type TestStore } from '@/test/openTestStore';
+import { browseAsGuest, signIn } from '@/test/accounts';
 import { PASSWORD } from '@/test/server/accountRoutes';
 import { BEJA, FUNCHAL, PARIS } from '@/test/server/locationRoutes';
 
@@ -24,11 +24,10 @@ const MADEIRA = {
 };
 
 let environment: Environment;
-let store: Awaited<ReturnType<typeof openTestStore>>;
+let store: TestStore;
 
 async function launchApp() {
   await flushPendingWork();
-  store?.close();
   store = await openTestStore(environment);
 }
 

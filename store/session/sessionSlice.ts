@@ -29,7 +29,8 @@ export const sessionSlice = createSlice({
     }),
     tokenRestored(state, { payload }: PayloadAction<string | null>) {
       // The iOS keychain outlives an uninstall, so a token can exist without its user.
-      if (state.user) state.token = payload;
+      // After an expiry, it may be that of another account whose sign-in was interrupted.
+      if (state.user && !state.isExpired) state.token = payload;
     },
     tokenRenewed(state, { payload }: PayloadAction<string>) {
       state.token = payload;

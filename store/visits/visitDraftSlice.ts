@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { signedOut } from '../actions';
+import { isAccountDataDiscarded } from '../actions';
 
 export interface VisitDraft {
   /** Changes with every edit, so that the server stores one request for each distinct draft. */
@@ -25,7 +25,7 @@ export const visitDraftSlice = createSlice({
     },
     visitDraftCleared: () => initialState,
   },
-  extraReducers: (builder) => builder.addCase(signedOut, () => initialState),
+  extraReducers: (builder) => builder.addMatcher(isAccountDataDiscarded, () => initialState),
   selectors: { selectVisitDraft: (state) => state.draft },
 });
 

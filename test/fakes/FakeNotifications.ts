@@ -34,8 +34,9 @@ export class FakeNotifications implements NotificationService {
   }
 
   async unregister() {
-    this.isRegistered = false;
     this.displayed = [];
+    if (!this.network.status.isOnline) throw new Error('Network request failed');
+    this.isRegistered = false;
   }
 
   subscribe(listener: NotificationListener) {

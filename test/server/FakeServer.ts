@@ -24,10 +24,18 @@ function parseBody(text: string) {
   return text.startsWith('{') ? JSON.parse(text) : Object.fromEntries(new URLSearchParams(text));
 }
 
+function waitUnlessAborted(delayMs: number, signal: AbortSignal) {
+  return new Promise((resolve, reject) => {
+    setTimeout(resolve, delayMs);
+    signal.addEventListener('abort', () => reject(signal.reason));
+  });
+}
+
 /** A `fetch` that serves JSON from registered routes, with ETags. */
 export class FakeServer {
   requests: (FakeRequest & { status: number })[] = [];
   private routes: { pattern: RegExp; handler: Handler }[] = [];
+  private delays = new Map<string, number>();
 
   constructor(private network: FakeNetwork) {}
 
@@ -39,6 +47,11 @@ export class FakeServer {
 
   failRoute(route: string, status = 500, code = 'internal_server_error') {
     this.addRoute(route, () => createErrorResponse(status, code));
+  }
+
+  /** The request is handled at once, and its response arrives after `delayMs`. */
+  delayRoute(requestLine: string, delayMs: number) {
+    this.delays.set(requestLine, delayMs);
   }
 
   fetch = async (input: RequestInfo | URL, init?: RequestInit) => {
@@ -54,6 +67,8 @@ export class FakeServer {
     };
     const response = await this.handleRequest(request, httpRequest.headers.get('If-None-Match'));
     this.requests.push({ ...request, status: response.status });
+    const delayMs = this.delays.get(`${request.method} ${request.path}`);
+    if (delayMs) await waitUnlessAborted(delayMs, httpRequest.signal);
     return response;
   };
 

@@ -30,6 +30,7 @@ logger = logging.getLogger(__name__)
 RECONNECT_DELAY_SECONDS = 2
 WORKER_REDIS_TIMEOUT_SECONDS = 5
 DRAIN_TIMEOUT_SECONDS = 15
+CANCEL_INTERVAL_SECONDS = 0.1
 
 # The ARQ worker runs these when a request enqueues them, and when the scheduler does.
 WORKER_JOBS: list[Job] = [
@@ -71,6 +72,12 @@ async def drain_jobs(running_tasks: Iterable[asyncio.Task[Any]]) -> None:
         await asyncio.gather(*tasks, return_exceptions=True)
 
 
+async def cancel_task(task: asyncio.Task[None]) -> None:
+    """Repeat the request: redis-py uses `asyncio.wait_for`, which in Python 3.11 can drop one."""
+    while task.cancel():
+        await asyncio.wait([task], timeout=CANCEL_INTERVAL_SECONDS)
+
+
 async def run_worker(settings: Settings, adapters: Adapters) -> None:
     """Process jobs until cancelled. ARQ stops when Redis does, so it is restarted in a loop."""
     runtime = Runtime(settings, adapters)
@@ -83,11 +90,13 @@ async def run_worker(settings: Settings, adapters: Adapters) -> None:
                 queue_name=get_queue_name(settings),
                 handle_signals=False,
             )
+            polling_task = asyncio.create_task(worker.async_run())
             try:
-                await worker.async_run()
+                await asyncio.shield(polling_task)
             except (RedisError, OSError) as error:
                 logger.warning("Redis unavailable, restarting the worker: %s", type(error).__name__)
             finally:
+                await cancel_task(polling_task)
                 await drain_jobs(worker.tasks.values())
             await asyncio.sleep(RECONNECT_DELAY_SECONDS)
     finally:

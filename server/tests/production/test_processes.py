@@ -1,6 +1,7 @@
 """Start-up errors and shutdown of the production entry points."""
 
 import asyncio
+from contextlib import suppress
 from subprocess import PIPE
 
 import pytest
@@ -74,3 +75,22 @@ async def test_stopping_worker_finishes_its_running_job(runtime, settings, adapt
     await asyncio.wait([worker])
 
     assert finished_jobs == ["run_slow_job"]
+
+
+async def test_worker_stops_when_polling_drops_a_cancellation(settings, adapters, monkeypatch):
+    has_started = asyncio.Event()
+
+    async def poll_forever(_worker):
+        has_started.set()
+        with suppress(asyncio.CancelledError):
+            await asyncio.Event().wait()
+        await asyncio.Event().wait()
+
+    monkeypatch.setattr(background.Worker, "async_run", poll_forever)
+    worker = asyncio.create_task(background.run_worker(settings, adapters))
+    await has_started.wait()
+
+    worker.cancel()
+    await asyncio.wait([worker], timeout=STARTUP_TIMEOUT_SECONDS)
+
+    assert worker.cancelled()

@@ -11,3 +11,8 @@ export function useColumnCount(minColumnWidth: number, minCount: number): number
   const gridWidth = Math.min(availableWidth, sizes.maxGridWidth);
   return Math.max(minCount, Math.floor(gridWidth / fontScale / minColumnWidth));
 }
+
+/** Rounded down, so that a full row of a wrapping container never overflows. */
+export function getColumnWidth(columnCount: number): `${number}%` {
+  return `${Math.floor(10_000 / columnCount) / 100}%`;
+}

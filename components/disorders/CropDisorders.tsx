@@ -8,6 +8,7 @@ import { useListDisordersQuery, type DisorderResponse } from '@/store/api/genera
 import { Button } from '../common/Button';
 import { QueryView } from '../common/QueryView';
 import { Section } from '../common/Section';
+import { getColumnWidth } from '../common/useColumnCount';
 
 import { DisorderCard } from './DisorderCard';
 import { NoDisordersState } from './NoDisordersState';
@@ -30,10 +31,7 @@ export function CropDisorders({ cropId }: { cropId: string }): ReactElement {
             {disorders
               .filter((disorder) => disorder.kind === kind)
               .map((disorder) => (
-                <View
-                  key={disorder.id}
-                  style={{ width: `${Math.floor(10_000 / columnCount) / 100}%` }}
-                >
+                <View key={disorder.id} style={{ width: getColumnWidth(columnCount) }}>
                   <DisorderCard disorder={disorder} />
                 </View>
               ))}

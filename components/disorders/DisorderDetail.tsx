@@ -5,6 +5,7 @@ import { RefreshControl, ScrollView, View } from 'react-native';
 import { listSimilarDisorders } from '@/domain/disorders';
 import { useLocalize } from '@/i18n/useLanguage';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { usePageTitle } from '@/navigation/usePageTitle';
 import type { DisorderResponse } from '@/store/api/generated/publicApi';
 
 import { Section } from '../common/Section';
@@ -45,6 +46,7 @@ export function DisorderDetail({
   const { id: disorderId, cropId } = disorder;
   const askRepresentative = useAskRepresentative(cropId);
   const similarDisorders = listSimilarDisorders(disorder, cropDisorders);
+  usePageTitle(name);
 
   const openComparison = (other?: DisorderResponse): void =>
     navigation.push('Compare', { cropId, disorderId, otherDisorderId: other?.id });

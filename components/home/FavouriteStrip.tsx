@@ -6,6 +6,7 @@ import { useAppNavigation } from '@/navigation/useAppNavigation';
 import type { FavouriteKind } from '@/store/favourites/favouritesSlice';
 
 import { SectionHeader } from '../common/Section';
+import { useIsWide } from '../common/useIsWide';
 
 interface FavouriteStripProps {
   kind: FavouriteKind;
@@ -15,6 +16,7 @@ interface FavouriteStripProps {
 export function FavouriteStrip({ kind, children }: FavouriteStripProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const isWide = useIsWide();
   return (
     <View>
       <View className="px-gutter">
@@ -26,13 +28,17 @@ export function FavouriteStrip({ kind, children }: FavouriteStripProps): ReactEl
           }}
         />
       </View>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        contentContainerClassName="gap-2.5 px-gutter pb-2"
-      >
-        {children}
-      </ScrollView>
+      {isWide ? (
+        <View className="flex-row flex-wrap gap-2.5 px-gutter pb-2">{children}</View>
+      ) : (
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          contentContainerClassName="gap-2.5 px-gutter pb-2"
+        >
+          {children}
+        </ScrollView>
+      )}
     </View>
   );
 }

@@ -1,6 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { selectViewer } from '@/domain/library';
 import { useLocalize } from '@/i18n/useLanguage';
@@ -9,6 +8,7 @@ import type { LibraryItemResponse } from '@/store/api/generated/publicApi';
 import { sizes } from '@/theme';
 
 import { useBottomPadding } from '../common/useBottomPadding';
+import { useColumnCount } from '../common/useColumnCount';
 import { usePullToRefresh } from '../common/usePullToRefresh';
 import { ImageViewer } from '../media/ImageViewer';
 
@@ -16,7 +16,7 @@ import { LibraryCard } from './LibraryCard';
 
 const CARD_PADDING = 6;
 const MIN_COLUMN_WIDTH = 160;
-const MAX_COLUMN_COUNT = 3;
+const MAX_COLUMN_COUNT = 4;
 
 interface LibraryGridProps {
   items: LibraryItemResponse[];
@@ -26,11 +26,10 @@ interface LibraryGridProps {
 export function LibraryGrid({ items, onRefresh }: LibraryGridProps): ReactElement {
   const localize = useLocalize();
   const navigation = useAppNavigation();
-  const { width, fontScale } = useWindowDimensions();
   const paddingBottom = useBottomPadding();
   const pullToRefresh = usePullToRefresh(onRefresh);
   const [viewedImage, setViewedImage] = useState<LibraryItemResponse | null>(null);
-  const fittingColumnCount = Math.floor(width / fontScale / MIN_COLUMN_WIDTH);
+  const columnCount = Math.min(useColumnCount(MIN_COLUMN_WIDTH, 1), MAX_COLUMN_COUNT);
 
   function openItem(item: LibraryItemResponse): void {
     const viewer = selectViewer(item);
@@ -44,7 +43,7 @@ export function LibraryGrid({ items, onRefresh }: LibraryGridProps): ReactElemen
       <FlashList
         {...pullToRefresh}
         data={items}
-        numColumns={Math.max(1, Math.min(fittingColumnCount, MAX_COLUMN_COUNT))}
+        numColumns={columnCount}
         keyExtractor={(item) => item.id}
         renderItem={({ item }) => <LibraryCard item={item} onPress={() => openItem(item)} />}
         maintainVisibleContentPosition={{ disabled: true }}

@@ -36,7 +36,7 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>): ReactElem
   );
 
   return (
-    <Screen>
+    <Screen hasGrid>
       <ScreenHeader title={t('library.title')} />
       <QueryView query={query} skeleton={{ rowCount: 3, rowHeight: 180, columnCount: 2 }}>
         {() => (

@@ -2,6 +2,7 @@ import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useLocalize } from '@/i18n/useLanguage';
+import { usePageTitle } from '@/navigation/usePageTitle';
 import { alertRead } from '@/store/alerts/alertsSlice';
 import type { NewsItemResponse } from '@/store/api/generated/publicApi';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
@@ -24,6 +25,7 @@ export function NewsArticle({ item, onRefresh }: NewsArticleProps): ReactElement
   const localize = useLocalize();
   const dispatch = useAppDispatch();
   const isSignedIn = useAppSelector(selectUser) !== null;
+  usePageTitle(localize(item.title));
 
   useEffect(() => {
     if (isSignedIn) dispatch(alertRead(item.id));

@@ -18,5 +18,10 @@ const config = getSentryExpoConfig(__dirname, { includeWebReplay: false });
 config.cacheVersion = getMetroCacheVersion();
 config.resolver.blockList = [config.resolver.blockList, /[\\/]\.venv[\\/]/].flat();
 
-// Without inlineRem a phone draws every rem-based size at 14/16 of the browser's.
-module.exports = withNativeWind(config, { input: './global.css', inlineRem: 16 });
+module.exports = withNativeWind(config, {
+  input: './global.css',
+  // Otherwise a build rewrites tsconfig.json.
+  disableTypeScriptGeneration: true,
+  // Otherwise a phone draws every rem-based size at 14/16 of the browser's.
+  inlineRem: 16,
+});

@@ -31,7 +31,7 @@ const WEB_SERVERS = [
     timeout: 180_000,
   },
   {
-    command: `expo export dev --platform web --output-dir .data/web && sirv dev/.data/web --single --quiet --port ${new URL(APP_URL).port}`,
+    command: `expo export --platform web --output-dir .data/web dev && sirv dev/.data/web --single --quiet --port ${new URL(APP_URL).port}`,
     env: { EXPO_PUBLIC_API_URL: API_URL },
     url: APP_URL,
     timeout: 600_000,

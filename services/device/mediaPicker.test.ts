@@ -151,10 +151,14 @@ describe('camera', () => {
     });
   });
 
-  test('recordVideo passes its limits to the camera', async () => {
+  test('recordVideo requests H.264 within its limits', async () => {
     const camera = createCamera();
     await deviceMediaPicker.recordVideo?.(camera, LIMITS);
-    expect(camera.recordAsync).toHaveBeenCalledWith({ maxDuration: 60, maxFileSize: 95_000_000 });
+    expect(camera.recordAsync).toHaveBeenCalledWith({
+      maxDuration: 60,
+      maxFileSize: 95_000_000,
+      codec: 'avc1',
+    });
   });
 
   test.each([

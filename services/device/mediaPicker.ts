@@ -9,8 +9,9 @@ async function recordVideo(
   { maxDurationSeconds, maxSizeBytes }: RecordingLimits,
 ): Promise<MediaResult> {
   const startTimeMs = Date.now();
+  // iOS defaults to HEVC, which some browsers and Android phones cannot decode.
   const recording = await camera
-    .recordAsync({ maxDuration: maxDurationSeconds, maxFileSize: maxSizeBytes })
+    .recordAsync({ maxDuration: maxDurationSeconds, maxFileSize: maxSizeBytes, codec: 'avc1' })
     .catch(() => undefined);
   if (!recording) return { items: [], failure: 'camera_unavailable' };
 

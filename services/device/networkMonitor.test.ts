@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 
 import { createDeviceNetworkMonitor } from './networkMonitor';
 
@@ -15,6 +16,16 @@ test('reachability is probed on our own server', () => {
   expect(NetInfo.configure).toHaveBeenCalledWith(
     expect.objectContaining({ reachabilityUrl: 'https://api.test/api/v1/health' }),
   );
+});
+
+test('a return from the background refreshes the status', () => {
+  createDeviceNetworkMonitor('https://api.test').subscribe(jest.fn());
+  const [, changeAppState] = jest.mocked(AppState.addEventListener).mock.lastCall;
+
+  changeAppState('background');
+  changeAppState('active');
+
+  expect(NetInfo.refresh).toHaveBeenCalledTimes(1);
 });
 
 test.each([

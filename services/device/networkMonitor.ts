@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 
 import type { NetworkMonitor } from '../networkMonitor';
 
@@ -11,12 +12,21 @@ export function createDeviceNetworkMonitor(apiOrigin: string): NetworkMonitor {
     useNativeReachability: false,
   });
   return {
-    subscribe: (listener) =>
-      NetInfo.addEventListener((state) =>
+    subscribe(listener) {
+      const unsubscribe = NetInfo.addEventListener((state) =>
         listener({
           isOnline: state.isConnected !== false && state.isInternetReachable !== false,
           isUnmetered: state.details?.isConnectionExpensive === false,
         }),
-      ),
+      );
+      // iOS sends no network events in the background, and suspension fails a running probe.
+      const appStateSubscription = AppState.addEventListener('change', (appState) => {
+        if (appState === 'active') void NetInfo.refresh();
+      });
+      return () => {
+        unsubscribe();
+        appStateSubscription.remove();
+      };
+    },
   };
 }

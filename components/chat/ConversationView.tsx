@@ -44,11 +44,11 @@ export function ConversationView({
   const isOpen = conversation?.isOpen ?? true;
 
   return (
-    // The keyboard covers the home indicator, so that inset is taken out of its height.
+    // The view starts below the status bar, and the keyboard covers the home indicator.
+    // `automaticOffset` would measure it during Android's scale transition and leave a gap.
     <KeyboardAvoidingView
       behavior="padding"
-      automaticOffset
-      keyboardVerticalOffset={-insets.bottom}
+      keyboardVerticalOffset={insets.top - insets.bottom}
       style={{ flex: 1 }}
     >
       <ConversationHeader

@@ -1,10 +1,10 @@
-import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 
+import { StatusBarProvider } from '@/components/common/StatusBarProvider';
 import { ToastHost } from '@/components/common/Toast';
 import type { Services } from '@/services';
 import { ServicesContext } from '@/services/ServicesContext';
@@ -31,10 +31,11 @@ export function App({ services, children }: AppProps): ReactElement | null {
           <GestureHandlerRootView>
             <SafeAreaProvider>
               <KeyboardProvider>
-                <StatusBar style="dark" />
-                <ErrorBoundary onError={(error) => services.crashReporter.reportError(error)}>
-                  {(isRecovering) => <Navigation ignoresInitialLink={isRecovering} />}
-                </ErrorBoundary>
+                <StatusBarProvider>
+                  <ErrorBoundary onError={(error) => services.crashReporter.reportError(error)}>
+                    {(isRecovering) => <Navigation ignoresInitialLink={isRecovering} />}
+                  </ErrorBoundary>
+                </StatusBarProvider>
                 <ToastHost />
                 {children}
               </KeyboardProvider>

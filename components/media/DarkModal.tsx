@@ -1,8 +1,9 @@
-import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
 import { Modal, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { LightStatusBar } from '../common/StatusBarProvider';
 
 interface DarkModalProps {
   label: string;
@@ -24,7 +25,7 @@ export function DarkModal({ label, onClose, children }: DarkModalProps): ReactEl
     >
       {/* An Android modal is a separate window, outside the app's gesture root. */}
       <GestureHandlerRootView>
-        <StatusBar style="light" />
+        <LightStatusBar />
         <View
           className="flex-1 bg-inverse"
           style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}

@@ -1,5 +1,4 @@
 import { useIsFocused } from '@react-navigation/native';
-import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -13,6 +12,7 @@ import { selectIsOnline } from '@/store/network/networkSlice';
 import { BackButton } from '../common/BackButton';
 import { Screen } from '../common/Screen';
 import { ScreenHeader } from '../common/ScreenHeader';
+import { LightStatusBar } from '../common/StatusBarProvider';
 import { Text } from '../common/Text';
 import { useBottomPadding } from '../common/useBottomPadding';
 import { WithdrawnState } from '../common/WithdrawnState';
@@ -62,7 +62,7 @@ export function VideoScreen({ route }: ScreenProps<'Video'>): ReactElement {
       </View>
       {isFocused && (
         <View className="flex-1" style={{ paddingBottom }}>
-          <StatusBar style="light" />
+          <LightStatusBar />
           <VideoPlayer uri={uri} onError={() => setFailure({ wasOnline: isOnline })} />
         </View>
       )}

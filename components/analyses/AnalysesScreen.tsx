@@ -6,12 +6,12 @@ import type { ScreenProps } from '@/navigation/routes';
 import { useListAnalysisTypesQuery, useListDocumentsQuery } from '@/store/api/generated/publicApi';
 import { combineQueries } from '@/store/api/queries';
 
-import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
 import { QueryView } from '../common/QueryView';
 import { Screen } from '../common/Screen';
 import { ScreenHeader } from '../common/ScreenHeader';
 import { ScrollBody } from '../common/ScrollBody';
+import { AskRepresentativeButton } from '../representative/AskRepresentativeButton';
 
 import { AnalysisDetails } from './AnalysisDetails';
 import { AnalysisTabs } from './AnalysisTabs';
@@ -29,9 +29,7 @@ export function AnalysesScreen({ navigation, route }: ScreenProps<'Analyses'>): 
     analysisTypes.find(({ kind }) => kind === route.params?.kind) ?? analysisTypes[0];
 
   const askButton = (
-    <Button
-      label={t('analyses.ask')}
-      icon="chatbubble-outline"
+    <AskRepresentativeButton
       onPress={() =>
         navigation.navigate(
           'Conversation',

@@ -72,6 +72,29 @@ describe('irrigation', () => {
     expect(await screen.findByText('600')).toBeOnTheScreen();
   });
 
+  test('a link to a mode that the region lacks falls back to the grower’s choice', async () => {
+    environment.catalogue.recommendations = [irrigated, rainfed];
+    await renderApp(environment, 'crops/olive?irrigationMode=any');
+    expect(await screen.findByRole('radio', { name: 'Rainfed' })).toBeChecked();
+  });
+
+  test('the purchases name the mode', async () => {
+    environment.catalogue.recommendations = [irrigated];
+    await renderApp(environment, 'crops/olive');
+    await enterText('My area, ha', '2');
+    expect(screen.getByText('Irrigated · For 2 ha, all applications')).toBeOnTheScreen();
+  });
+
+  test('Nutrients offers the choice beside the supply', async () => {
+    const nutrients = [{ nutrient: 'N', role: { en: 'Growth.' }, extractionKgPerT: 15 }];
+    environment.catalogue.crops = [buildCrop({ nutrients })];
+    environment.catalogue.recommendations = [irrigated, rainfed];
+    await renderApp(environment, 'crops/olive?tab=nutrients');
+    await enterText('Expected yield, t/ha', '5');
+    await press('Irrigated', 'radio');
+    expect(screen.getByText('Supplied').parent).toHaveTextContent(/90 kg\/ha/);
+  });
+
   test('a single recommendation is labelled and offers no choice', async () => {
     environment.catalogue.recommendations = [irrigated];
     await renderApp(environment, 'crops/olive');
@@ -143,4 +166,15 @@ test.each([
   signIn(environment, { favouriteCropIds: ['olive'] });
   await renderApp(environment);
   expect(await screen.findByText(label)).toBeOnTheScreen();
+});
+
+test('Home does not call a conditional row due', async () => {
+  const rows = [
+    buildRecommendationRow({ season: 'winter', isConditional: true }),
+    buildRecommendationRow({ id: 2, season: 'spring' }),
+  ];
+  environment.catalogue.recommendations = [buildRecommendation({ rows })];
+  signIn(environment, { favouriteCropIds: ['olive'] });
+  await renderApp(environment);
+  expect(await screen.findByText('Next: spring')).toBeOnTheScreen();
 });

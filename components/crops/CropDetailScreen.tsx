@@ -19,6 +19,7 @@ import { SegmentedControl } from '../common/SegmentedControl';
 import { CropDisorders } from '../disorders/CropDisorders';
 import { FavouriteButton } from '../favourites/FavouriteButton';
 import { NutrientsTab } from '../nutrients/NutrientsTab';
+import { IrrigationChoice } from '../recommendations/IrrigationChoice';
 import { RecommendationTab } from '../recommendations/RecommendationTab';
 import { useCropRecommendation } from '../recommendations/useCropRecommendation';
 import { useField } from '../recommendations/useField';
@@ -41,7 +42,7 @@ export function CropDetailScreen({ route, navigation }: ScreenProps<'CropDetail'
     recommendations: useRegionRecommendations(),
     disorders: useListDisordersQuery({ cropId }),
   });
-  const cropRecommendation = useCropRecommendation(cropId, irrigationMode);
+  const { recommendation, hasIrrigationChoice } = useCropRecommendation(cropId, irrigationMode);
   const [, changeField] = useField(cropId);
 
   const crop = crops.currentData?.find(({ id }) => id === cropId);
@@ -52,6 +53,15 @@ export function CropDetailScreen({ route, navigation }: ScreenProps<'CropDetail'
     changeField({ irrigationMode: mode });
     navigation.setParams({ irrigationMode: undefined });
   }
+
+  const irrigationChoice = recommendation && (
+    <IrrigationChoice
+      mode={recommendation.irrigationMode}
+      hasChoice={hasIrrigationChoice}
+      onChange={changeIrrigationMode}
+    />
+  );
+  const tabProps = { crop, recommendation, irrigationChoice };
 
   return (
     <DetailLayout
@@ -68,24 +78,9 @@ export function CropDetailScreen({ route, navigation }: ScreenProps<'CropDetail'
           onChange={(value) => navigation.setParams({ tab: value })}
         />
       </View>
-      {tab === 'recommendation' && (
-        <RecommendationTab
-          key={cropId}
-          crop={crop}
-          {...cropRecommendation}
-          onChangeIrrigationMode={changeIrrigationMode}
-        />
-      )}
+      {tab === 'recommendation' && <RecommendationTab key={cropId} {...tabProps} />}
       {tab === 'nutrients' && (
-        <QueryView query={crops}>
-          {() => (
-            <NutrientsTab
-              key={cropId}
-              crop={crop}
-              recommendation={cropRecommendation.recommendation}
-            />
-          )}
-        </QueryView>
+        <QueryView query={crops}>{() => <NutrientsTab key={cropId} {...tabProps} />}</QueryView>
       )}
       {tab === 'disorders' && <CropDisorders cropId={cropId} />}
     </DetailLayout>

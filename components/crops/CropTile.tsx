@@ -29,7 +29,7 @@ export function CropTile({ crop, caption, isSelected, onPress }: CropTileProps):
       aria-label={caption ? `${name}, ${caption}` : name}
       aria-checked={isSelected}
       onPress={onPress}
-      className={`grow items-center rounded-card border-2 px-1 py-2 active:opacity-70 ${isSelected ? 'border-primary' : 'border-transparent'}`}
+      className={`grow items-center rounded-card border-2 py-2 active:opacity-70 ${isNarrow ? 'px-0' : 'px-1'} ${isSelected ? 'border-primary' : 'border-transparent'}`}
       style={{ backgroundColor: getCropTint(crop) }}
     >
       <CropImage crop={crop} size={isNarrow ? 52 : 60} />

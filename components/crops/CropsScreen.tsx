@@ -1,10 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { createTextSearch } from '@/domain/textSearch';
-import { useLocalize } from '@/i18n/useLanguage';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { useListCropsQuery } from '@/store/api/generated/publicApi';
 import { sizes } from '@/theme';
@@ -18,26 +16,20 @@ import { useBottomPadding } from '../common/useBottomPadding';
 import { usePullToRefresh } from '../common/usePullToRefresh';
 
 import { CropTile } from './CropTile';
-import { useSortedCrops } from './useSortedCrops';
+import { useCropSearch } from './useCropSearch';
 
 const COLUMN_COUNT = 3;
 const TILE_MARGIN = 5;
 
 export function CropsScreen(): ReactElement {
   const { t } = useTranslation();
-  const localize = useLocalize();
   const navigation = useAppNavigation();
   const query = useListCropsQuery();
   const search = useSearchQuery();
   const pullToRefresh = usePullToRefresh(query.refetch);
   const paddingBottom = useBottomPadding();
 
-  const sortedCrops = useSortedCrops();
-  const searchCrops = useMemo(
-    () => createTextSearch(sortedCrops, (crop) => localize(crop.name)),
-    [sortedCrops, localize],
-  );
-  const matches = useMemo(() => searchCrops(search.query), [searchCrops, search.query]);
+  const matches = useCropSearch(search.query);
 
   return (
     <Screen>

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { AskRepresentativeButton } from './AskRepresentativeButton';
+import { AskRepresentativeButton } from '../representative/AskRepresentativeButton';
 
 const MIN_BOTTOM_PADDING = 12;
 

@@ -1,9 +1,7 @@
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { createTextSearch, sortByText } from '@/domain/textSearch';
-import { useLocalize } from '@/i18n/useLanguage';
 import type { CropResponse } from '@/store/api/generated/publicApi';
 import { selectFavouriteCropIds } from '@/store/favourites/selectors';
 import { useAppSelector } from '@/store/hooks';
@@ -11,27 +9,21 @@ import { useAppSelector } from '@/store/hooks';
 import { SearchField, useSearchQuery } from '../common/SearchField';
 import { Text } from '../common/Text';
 import { CropTile } from '../crops/CropTile';
+import { useCropSearch } from '../crops/useCropSearch';
 
 import { FieldLabel } from './FieldLabel';
 
 interface CropChooserProps {
-  crops: CropResponse[];
   selectedCropId?: string;
   onChoose: (cropId: string) => void;
 }
 
 /** A searchable crop grid with the favourites first. It does not scroll. */
-export function CropChooser({ crops, selectedCropId, onChoose }: CropChooserProps): ReactElement {
+export function CropChooser({ selectedCropId, onChoose }: CropChooserProps): ReactElement {
   const { t } = useTranslation();
-  const localize = useLocalize();
   const search = useSearchQuery();
   const favouriteIds = useAppSelector(selectFavouriteCropIds);
-  const searchCrops = useMemo(() => {
-    const getName = (crop: CropResponse): string => localize(crop.name);
-    return createTextSearch(sortByText(crops, getName), getName);
-  }, [crops, localize]);
-
-  const results = searchCrops(search.query);
+  const results = useCropSearch(search.query);
   const favourites = results.filter(({ id }) => favouriteIds.includes(id));
   const others = results.filter(({ id }) => !favouriteIds.includes(id));
 
@@ -55,7 +47,7 @@ export function CropChooser({ crops, selectedCropId, onChoose }: CropChooserProp
 
   return (
     <View className="gap-3">
-      <SearchField label={t('disorders.crops.search')} search={search} />
+      <SearchField label={t('crops.search')} search={search} />
       {renderGroup(favourites, t('disorders.crops.favourites'))}
       {renderGroup(others, favourites.length > 0 ? t('disorders.crops.others') : undefined)}
       {results.length === 0 && (

@@ -15,12 +15,11 @@ import { CropChooser } from './CropChooser';
 
 interface CropSwitcherProps {
   crop: CropResponse;
-  crops: CropResponse[];
   onChoose: (cropId: string) => void;
 }
 
 /** A pill with the current crop, which opens the crop chooser. */
-export function CropSwitcher({ crop, crops, onChoose }: CropSwitcherProps): ReactElement {
+export function CropSwitcher({ crop, onChoose }: CropSwitcherProps): ReactElement {
   const { t } = useTranslation();
   const name = useLocalize()(crop.name);
   const [isOpen, setIsOpen] = useState(false);
@@ -45,7 +44,6 @@ export function CropSwitcher({ crop, crops, onChoose }: CropSwitcherProps): Reac
         onClose={() => setIsOpen(false)}
       >
         <CropChooser
-          crops={crops}
           selectedCropId={crop.id}
           onChoose={(cropId) => {
             setIsOpen(false);

@@ -14,8 +14,8 @@ import { Button } from '../common/Button';
 import { SectionHeader } from '../common/Section';
 import { useBottomPadding } from '../common/useBottomPadding';
 import { usePullToRefresh } from '../common/usePullToRefresh';
+import { AskRepresentativeButton } from '../representative/AskRepresentativeButton';
 
-import { AskRepresentativeButton } from './AskRepresentativeButton';
 import { DisorderCard } from './DisorderCard';
 import { FilterPanel } from './FilterPanel';
 import { LeafAnalysisCard } from './LeafAnalysisCard';

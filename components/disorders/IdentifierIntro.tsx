@@ -11,8 +11,8 @@ import { ScrollBody } from '../common/ScrollBody';
 import { Section } from '../common/Section';
 import { Text } from '../common/Text';
 import { useIsNarrow } from '../common/useIsNarrow';
+import { AskRepresentativeButton } from '../representative/AskRepresentativeButton';
 
-import { AskRepresentativeButton } from './AskRepresentativeButton';
 import { CropChooser } from './CropChooser';
 
 interface IdentifierIntroProps {
@@ -36,7 +36,7 @@ export function IdentifierIntro({
       <ScrollBody className="" onRefresh={onRefresh}>
         <EmptyState
           art="crops"
-          title={t('disorders.crops.emptyTitle')}
+          title={t('crops.empty.title')}
           message={t('disorders.empty.message')}
         >
           <AskRepresentativeButton onPress={() => navigation.navigate('Conversation')} />
@@ -56,7 +56,7 @@ export function IdentifierIntro({
         <Art name="identifierLeaf" size={isNarrow ? 76 : 108} />
       </View>
       <Section title={t('disorders.crops.choose')}>
-        <CropChooser crops={crops} onChoose={onChoose} />
+        <CropChooser onChoose={onChoose} />
       </Section>
     </ScrollBody>
   );

@@ -44,7 +44,7 @@ export function IdentifyScreen({
     <Screen>
       <TabHeader
         title={t('common.tabs.identify')}
-        action={crop && <CropSwitcher crop={crop} crops={crops} onChoose={chooseCrop} />}
+        action={crop && <CropSwitcher crop={crop} onChoose={chooseCrop} />}
       />
       {crop ? (
         <QueryView

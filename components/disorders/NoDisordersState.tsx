@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../common/EmptyState';
+import { AskRepresentativeButton } from '../representative/AskRepresentativeButton';
 
-import { AskRepresentativeButton } from './AskRepresentativeButton';
 import { useAskRepresentative } from './useAskRepresentative';
 
 export function NoDisordersState({ cropId }: { cropId: string }): ReactElement {

@@ -37,7 +37,7 @@ export function OrganOption({ organ, count, isSelected, onPress }: OrganOptionPr
         variant="caption"
         weight={isSelected ? 'bold' : 'medium'}
         color={isSelected ? 'ink' : 'secondary'}
-        className="text-center"
+        className="px-1 text-center"
       >
         {label}
       </Text>

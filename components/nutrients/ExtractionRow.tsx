@@ -8,6 +8,7 @@ import { appendUnit, formatAmount, formatEnteredNumber } from '@/domain/quantity
 import type { CropNutrientResponse } from '@/store/api/generated/publicApi';
 import { colors } from '@/theme';
 
+import { StatisticStrip, type Statistic } from '../common/StatisticStrip';
 import { Text } from '../common/Text';
 import { Figure } from '../recommendations/Figure';
 import { useLabelContext } from '../recommendations/useLabelContext';
@@ -15,19 +16,6 @@ import { useLabelContext } from '../recommendations/useLabelContext';
 import { getNutrientHue } from './getNutrientHue';
 import { NutrientBadge } from './NutrientBadge';
 import { useNutrientLabels } from './useNutrientLabels';
-
-function Statistic({ label, value }: { label: string; value: string }): ReactElement {
-  return (
-    <View className="min-w-24 flex-1">
-      <Text variant="small" color="secondary">
-        {label}
-      </Text>
-      <Text variant="caption" weight="extrabold">
-        {value}
-      </Text>
-    </View>
-  );
-}
 
 interface ExtractionRowProps {
   cropNutrient: CropNutrientResponse;
@@ -52,6 +40,11 @@ export function ExtractionRow({
   const element = getElementSymbol(code);
   const formatKgPerHa = (value: number): string =>
     appendUnit(formatAmount(value, language), 'kg/ha');
+
+  const describeSupply = ({ kgPerHa, omissions }: Supply): Statistic => ({
+    label: t(`crops.nutrients.${omissions.length > 0 ? 'partlySupplied' : 'supplied'}`),
+    value: kgPerHa === null ? t('recommendations.supply.unknown') : formatKgPerHa(kgPerHa),
+  });
 
   return (
     <View accessible className="flex-row gap-3">
@@ -80,26 +73,15 @@ export function ExtractionRow({
           {localize(role)}
         </Text>
         {extractionKgPerT !== null && yieldTPerHa !== undefined && (
-          <View className="mt-0.5 flex-row flex-wrap gap-x-2 gap-y-1 rounded-tile bg-input px-3 py-2">
-            <Statistic
-              label={extractionLabel}
-              value={formatKgPerHa(calculateExtractionKgPerHa(extractionKgPerT, yieldTPerHa))}
-            />
-            {supply && (
-              <Statistic
-                label={t(
-                  supply.omissions.length > 0
-                    ? 'crops.nutrients.partlySupplied'
-                    : 'crops.nutrients.supplied',
-                )}
-                value={
-                  supply.kgPerHa === null
-                    ? t('recommendations.supply.unknown')
-                    : formatKgPerHa(supply.kgPerHa)
-                }
-              />
-            )}
-          </View>
+          <StatisticStrip
+            statistics={[
+              {
+                label: extractionLabel,
+                value: formatKgPerHa(calculateExtractionKgPerHa(extractionKgPerT, yieldTPerHa)),
+              },
+              ...(supply ? [describeSupply(supply)] : []),
+            ]}
+          />
         )}
       </View>
     </View>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { calculateSupply, splitConditionalRows } from '@/domain/fieldPlan';
@@ -13,7 +13,12 @@ import { Notice } from '../common/Notice';
 import { Text } from '../common/Text';
 import { useCurrentRegion } from '../location/useCurrentRegion';
 import { NumberField } from '../recommendations/NumberField';
-import { formatOmissions, joinParts, listOmissions } from '../recommendations/planLabels';
+import {
+  formatIrrigationMode,
+  formatOmissions,
+  joinParts,
+  listOmissions,
+} from '../recommendations/planLabels';
 import { useField } from '../recommendations/useField';
 import { useLabelContext } from '../recommendations/useLabelContext';
 import { usePlanRows } from '../recommendations/usePlanRows';
@@ -24,9 +29,14 @@ import { ExtractionRow } from './ExtractionRow';
 interface NutrientsTabProps {
   crop: CropResponse;
   recommendation: RecommendationResponse | undefined;
+  irrigationChoice: ReactNode;
 }
 
-export function NutrientsTab({ crop, recommendation }: NutrientsTabProps): ReactElement {
+export function NutrientsTab({
+  crop,
+  recommendation,
+  irrigationChoice,
+}: NutrientsTabProps): ReactElement {
   const context = useLabelContext();
   const { t, localize } = context;
   const { regionName } = useCurrentRegion();
@@ -55,10 +65,9 @@ export function NutrientsTab({ crop, recommendation }: NutrientsTabProps): React
   const hasSupply = hasExtraction && yieldTPerHa !== undefined && regularRows.length > 0;
   const omissions =
     hasSupply && formatOmissions(listOmissions(regularRows, extractedCodes), context);
-  const irrigationMode = recommendation?.irrigationMode ?? 'any';
   const source = joinParts([
     regionName,
-    irrigationMode !== 'any' && t(`recommendations.irrigation.${irrigationMode}`),
+    formatIrrigationMode(recommendation?.irrigationMode, context),
   ]);
 
   return (
@@ -70,6 +79,7 @@ export function NutrientsTab({ crop, recommendation }: NutrientsTabProps): React
           onChange={(value) => changeField({ yieldTPerHa: value })}
         />
       )}
+      {hasSupply && irrigationChoice}
       <View className="gap-0.5">
         <Text role="heading" variant="heading">
           {hasExtraction

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { parseCharacteristics, type Characteristic } from '@/domain/characteristics';
 import { getPackSize } from '@/domain/purchases';
@@ -8,11 +9,23 @@ import { useLanguage, useLocalize } from '@/i18n/useLanguage';
 import type { ProductResponse } from '@/store/api/generated/publicApi';
 
 import { Text } from '../common/Text';
+import { useIsNarrow } from '../common/useIsNarrow';
 
 import { TableSection } from './TableSection';
 
-function renderRow({ label, value }: Characteristic): ReactElement {
+function CharacteristicRow({ label, value }: Characteristic): ReactElement {
+  const isNarrow = useIsNarrow();
   if (label === undefined) return <Text className="flex-1">{value}</Text>;
+  if (isNarrow) {
+    return (
+      <View className="flex-1">
+        <Text variant="caption" color="secondary">
+          {label}
+        </Text>
+        <Text weight="semibold">{value}</Text>
+      </View>
+    );
+  }
   return (
     <>
       <Text color="secondary" className="w-2/5 self-start">
@@ -41,5 +54,11 @@ export function CharacteristicsSection({ product }: { product: ProductResponse }
     });
   if (packSize) rows.push({ label: t('products.pack'), value: formatQuantity(packSize, language) });
 
-  return <TableSection title={t('products.characteristics')} rows={rows} renderRow={renderRow} />;
+  return (
+    <TableSection
+      title={t('products.characteristics')}
+      rows={rows}
+      renderRow={(row) => <CharacteristicRow {...row} />}
+    />
+  );
 }

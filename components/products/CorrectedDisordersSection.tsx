@@ -2,10 +2,12 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
 
+import { canLinkProduct } from '@/domain/disorders';
 import { useLocalize } from '@/i18n/useLanguage';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import {
   publicApi,
+  useListNutrientsQuery,
   type CropResponse,
   type DisorderResponse,
   type ProductResponse,
@@ -39,6 +41,7 @@ export function CorrectedDisordersSection({
   const localize = useLocalize();
   const navigation = useAppNavigation();
   const getDisorderName = useDisorderName();
+  const { currentData: nutrients = [] } = useListNutrientsQuery();
   const disorderLists = useCachedDisorderLists(crops);
 
   function renderDisorder(crop: CropResponse, disorder: DisorderResponse): ReactElement {
@@ -67,6 +70,7 @@ export function CorrectedDisordersSection({
       {crops.flatMap((crop, index) =>
         (disorderLists[index] ?? [])
           .filter(({ correctiveProductId }) => correctiveProductId === product.id)
+          .filter((disorder) => canLinkProduct(disorder, product, nutrients))
           .map((disorder) => renderDisorder(crop, disorder)),
       )}
     </TruncatedSection>

@@ -47,7 +47,7 @@ export function MethodFilter({ methods, value, onChange }: MethodFilterProps): R
               role="radio"
               aria-checked={isSelected}
               onPress={() => onChange(isSelected ? undefined : method)}
-              className="max-w-24 grow items-center gap-1 px-0.5 active:opacity-70"
+              className="max-w-24 grow items-center gap-1 px-1 active:opacity-70"
             >
               <View
                 className={`items-center justify-center rounded-full border-2 ${isNarrow ? 'h-12 w-12' : 'h-[58px] w-[58px]'} ${isSelected ? 'border-primary bg-primary-tint' : 'border-input bg-input'}`}

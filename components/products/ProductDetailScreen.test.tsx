@@ -1,8 +1,8 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { createEnvironment, type Environment } from '@/test/environment';
-import { buildDocument, buildProduct } from '@/test/factories/catalogue';
-import { browseAsGuest, enterText, press, renderApp } from '@/test/renderApp';
+import { buildDisorder, buildDocument, buildProduct } from '@/test/factories/catalogue';
+import { browseAsGuest, enterText, press, renderApp, signIn } from '@/test/renderApp';
 
 let environment: Environment;
 
@@ -25,6 +25,13 @@ describe('the list', () => {
     await press('Foliar', 'radio');
     expect(screen.getByText('Folia Magnesium')).toBeOnTheScreen();
     expect(screen.queryByText('Terra 15-15-15')).not.toBeOnTheScreen();
+  });
+
+  test('a search finds a product of another method than the chosen one', async () => {
+    await renderApp(environment, 'products');
+    await press('Foliar', 'radio');
+    await enterText('Name, grade or nutrient', 'terra');
+    expect(await screen.findByText('Terra 15-15-15')).toBeOnTheScreen();
   });
 
   test('"Show all products" clears both the search and the method', async () => {
@@ -82,7 +89,26 @@ test('it leads to the disorders that it corrects', async () => {
   expect(await screen.findByText('Yellow wedges between the main veins.')).toBeOnTheScreen();
 });
 
+test('it does not claim to correct an excess of its own nutrient', async () => {
+  const fields = { nutrient: 'Mg', correctiveProductId: 'folia-magnesium' };
+  environment.catalogue.disorders = [
+    buildDisorder(fields),
+    buildDisorder({ ...fields, id: 'excess', kind: 'toxicity' }),
+  ];
+  await renderApp(environment, 'products/folia-magnesium');
+  await screen.findByText('Magnesium deficiency');
+  expect(screen.queryByText('Magnesium toxicity')).not.toBeOnTheScreen();
+});
+
 describe('documents', () => {
+  test('a product without any offers to ask for them', async () => {
+    environment.catalogue.products = [buildProduct()];
+    signIn(environment);
+    await renderApp(environment, 'products/terra-15-15-15');
+    await press('Ask my representative');
+    expect(await screen.findByDisplayValue(/sheets for Terra 15-15-15/)).toBeOnTheScreen();
+  });
+
   test('the safety sheet comes first', async () => {
     const safetySheet = buildDocument();
     const title = { en: 'Specification sheet' };
@@ -92,13 +118,13 @@ describe('documents', () => {
     ];
     environment.catalogue.products = [buildProduct({ documentIds: ['spec', safetySheet.id] })];
     await renderApp(environment, 'products/terra-15-15-15');
-    const [first] = await screen.findAllByText(/ sheet$/);
-    expect(first).toHaveTextContent('Safety sheet');
+    const [first] = await screen.findAllByRole('button', { name: / sheet.*PDF/ });
+    expect(first).toHaveTextContent(/Safety sheet/);
   });
 
   test('the fixed bar opens the safety sheet', async () => {
     await renderApp(environment, 'products/folia-magnesium');
-    await press('Safety');
+    await userEvent.press(await screen.findByLabelText('Safety sheet'));
     expect(
       await screen.findByRole('heading', { name: 'Safety sheet · Folia Magnesium' }),
     ).toBeOnTheScreen();

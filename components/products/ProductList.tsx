@@ -53,18 +53,21 @@ interface ProductListProps {
 export function ProductList({ products, search, onRefresh }: ProductListProps): ReactElement {
   const { getName } = useNutrientLabels();
   const listRef = useRef<FlashListRef<ListItem>>(null);
-  const [method, setMethod] = useState<ApplicationMethod>();
+  const [chosenMethod, setChosenMethod] = useState<ApplicationMethod>();
   const pullToRefresh = usePullToRefresh(onRefresh);
   const paddingBottom = useBottomPadding();
 
   const searchProducts = useMemo(() => createProductSearch(products, getName), [products, getName]);
-  const methods = useMemo(() => searchProducts('').map((group) => group.method), [searchProducts]);
+  const groups = useMemo(() => searchProducts(search.query), [searchProducts, search.query]);
+  const methods = groups.map((group) => group.method);
+  // A chosen method without matches must not hide the matches of the other methods.
+  const method = methods.find((it) => it === chosenMethod);
   const items = useMemo(
     () =>
-      searchProducts(search.query)
+      groups
         .filter((group) => method === undefined || group.method === method)
         .flatMap((group) => [group, ...group.products]),
-    [searchProducts, search.query, method],
+    [groups, method],
   );
 
   useEffect(() => {
@@ -73,7 +76,7 @@ export function ProductList({ products, search, onRefresh }: ProductListProps): 
 
   function showAll(): void {
     search.setText('');
-    setMethod(undefined);
+    setChosenMethod(undefined);
   }
 
   return (
@@ -90,7 +93,7 @@ export function ProductList({ products, search, onRefresh }: ProductListProps): 
       contentContainerStyle={{ paddingBottom }}
       ListHeaderComponent={
         methods.length > 1 ? (
-          <MethodFilter methods={methods} value={method} onChange={setMethod} />
+          <MethodFilter methods={methods} value={method} onChange={setChosenMethod} />
         ) : null
       }
       ListEmptyComponent={

@@ -15,7 +15,7 @@ import { ListRow } from '../common/ListRow';
 import { CropImage } from '../crops/CropImage';
 import { getCropTint } from '../crops/getCropTint';
 import { useCurrentRegion } from '../location/useCurrentRegion';
-import { formatMonths, joinParts } from '../recommendations/planLabels';
+import { formatIrrigationMode, formatMonths, joinParts } from '../recommendations/planLabels';
 import { useLabelContext } from '../recommendations/useLabelContext';
 import { useRegionRecommendations } from '../recommendations/useRegionRecommendations';
 
@@ -56,10 +56,7 @@ export function UsageSection({
     return [
       <ListRow
         key={id}
-        title={joinParts([
-          localize(crop.name),
-          irrigationMode !== 'any' && t(`recommendations.irrigation.${irrigationMode}`),
-        ])}
+        title={joinParts([localize(crop.name), formatIrrigationMode(irrigationMode, context)])}
         subtitle={uses.join('\n')}
         leading={
           <View className="rounded-tile p-1.5" style={{ backgroundColor: getCropTint(crop) }}>

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { splitConditionalRows, type PlanRow } from '@/domain/fieldPlan';
 import { listPurchases, type Purchase } from '@/domain/purchases';
 import { formatEnteredNumber } from '@/domain/quantityFormat';
+import type { IrrigationMode } from '@/store/api/generated/publicApi';
 
 import { Card } from '../common/Card';
 import { Divider } from '../common/Divider';
@@ -12,7 +13,13 @@ import { Section } from '../common/Section';
 import { Text } from '../common/Text';
 import { ProductPack } from '../products/ProductPack';
 
-import { formatPacks, formatPurchaseCaveat, formatPurchaseQuantity } from './planLabels';
+import {
+  formatIrrigationMode,
+  formatPacks,
+  formatPurchaseCaveat,
+  formatPurchaseQuantity,
+  joinParts,
+} from './planLabels';
 import { useLabelContext } from './useLabelContext';
 
 function PurchaseLine({ purchase }: { purchase: Purchase }): ReactElement {
@@ -23,7 +30,14 @@ function PurchaseLine({ purchase }: { purchase: Purchase }): ReactElement {
     <View accessible className="flex-row items-center gap-2.5 py-2.5">
       {purchase.product && <ProductPack product={purchase.product} size={40} />}
       <View className="flex-1">
-        <Text weight="bold">{purchase.productName}</Text>
+        <View className="flex-row flex-wrap items-baseline gap-x-2.5">
+          <Text weight="bold" className="grow basis-28">
+            {purchase.productName}
+          </Text>
+          <Text variant="label" weight="extrabold" className="shrink">
+            {formatPurchaseQuantity(purchase, context)}
+          </Text>
+        </View>
         {packs ? (
           <Text variant="caption" color="secondary">
             {packs}
@@ -35,9 +49,6 @@ function PurchaseLine({ purchase }: { purchase: Purchase }): ReactElement {
           </Text>
         ) : null}
       </View>
-      <Text variant="label" weight="extrabold" className="max-w-[45%] text-right">
-        {formatPurchaseQuantity(purchase, context)}
-      </Text>
     </View>
   );
 }
@@ -65,14 +76,19 @@ function PurchaseCard({
   );
 }
 
+interface PurchaseSummaryProps {
+  rows: PlanRow[];
+  areaHa: number | undefined;
+  irrigationMode: IrrigationMode;
+}
+
 export function PurchaseSummary({
   rows,
   areaHa,
-}: {
-  rows: PlanRow[];
-  areaHa: number | undefined;
-}): ReactElement {
-  const { t, language } = useLabelContext();
+  irrigationMode,
+}: PurchaseSummaryProps): ReactElement {
+  const context = useLabelContext();
+  const { t, language } = context;
   const { regularRows, conditionalRows } = splitConditionalRows(rows);
   return (
     <Section title={t('recommendations.purchases.title')}>
@@ -85,9 +101,10 @@ export function PurchaseSummary({
       ) : (
         <View className="gap-2.5">
           <PurchaseCard
-            title={t('recommendations.purchases.scope', {
-              area: formatEnteredNumber(areaHa, language),
-            })}
+            title={joinParts([
+              formatIrrigationMode(irrigationMode, context),
+              t('recommendations.purchases.scope', { area: formatEnteredNumber(areaHa, language) }),
+            ])}
             purchases={listPurchases(regularRows, areaHa)}
           />
           <PurchaseCard

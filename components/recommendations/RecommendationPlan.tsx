@@ -6,10 +6,10 @@ import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { useServices } from '@/services/ServicesContext';
 import type { ProductResponse, RecommendationResponse } from '@/store/api/generated/publicApi';
 
-import { Button } from '../common/Button';
 import { IconButton } from '../common/IconButton';
 import { Text } from '../common/Text';
 import { showToast } from '../common/Toast';
+import { AskRepresentativeButton } from '../representative/AskRepresentativeButton';
 
 import { NumberField } from './NumberField';
 import { formatPlanText, formatQuestionDraft, type PlanSubject } from './planText';
@@ -39,7 +39,7 @@ export function RecommendationPlan({
   const { t, formatDate } = context;
   const navigation = useAppNavigation();
   const { sharing } = useServices();
-  const { cropId, firstSeason, updatedAt } = recommendation;
+  const { cropId, firstSeason, irrigationMode, updatedAt } = recommendation;
   const [{ areaHa }, changeField] = useField(cropId);
   const rows = usePlanRows(recommendation, products);
   const [tankRowId, setTankRowId] = useState<number>();
@@ -81,11 +81,9 @@ export function RecommendationPlan({
           />
         )}
       />
-      <PurchaseSummary rows={rows} areaHa={areaHa} />
+      <PurchaseSummary rows={rows} areaHa={areaHa} irrigationMode={irrigationMode} />
       <SupplySummary rows={rows} />
-      <Button
-        label={t('recommendations.ask')}
-        icon="chatbubble-outline"
+      <AskRepresentativeButton
         className="mt-3"
         onPress={() =>
           navigation.navigate('Conversation', {

@@ -1,10 +1,10 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import {
   useListProductsQuery,
   type CropResponse,
-  type IrrigationMode,
+  type RecommendationResponse,
 } from '@/store/api/generated/publicApi';
 import { combineQueries } from '@/store/api/queries';
 
@@ -13,24 +13,22 @@ import { EmptyState } from '../common/EmptyState';
 import { QueryView } from '../common/QueryView';
 import { useCurrentRegion } from '../location/useCurrentRegion';
 
-import { IrrigationChoice } from './IrrigationChoice';
 import { formatQuestionDraft } from './planText';
 import { RecommendationPlan } from './RecommendationPlan';
-import type { CropRecommendation } from './useCropRecommendation';
 import { useField } from './useField';
 import { useLabelContext } from './useLabelContext';
 import { useRegionRecommendations } from './useRegionRecommendations';
 
-interface RecommendationTabProps extends CropRecommendation {
+interface RecommendationTabProps {
   crop: CropResponse;
-  onChangeIrrigationMode: (mode: IrrigationMode) => void;
+  recommendation: RecommendationResponse | undefined;
+  irrigationChoice: ReactNode;
 }
 
 export function RecommendationTab({
   crop,
   recommendation,
-  hasIrrigationChoice,
-  onChangeIrrigationMode,
+  irrigationChoice,
 }: RecommendationTabProps): ReactElement {
   const context = useLabelContext();
   const { t, localize } = context;
@@ -80,13 +78,7 @@ export function RecommendationTab({
             recommendation={recommendation}
             products={products}
             subject={subject}
-            irrigationChoice={
-              <IrrigationChoice
-                mode={recommendation.irrigationMode}
-                hasChoice={hasIrrigationChoice}
-                onChange={onChangeIrrigationMode}
-              />
-            }
+            irrigationChoice={irrigationChoice}
           />
         ) : (
           <EmptyState

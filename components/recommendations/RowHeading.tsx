@@ -10,11 +10,13 @@ import { Text } from '../common/Text';
 import { useIsNarrow } from '../common/useIsNarrow';
 import { ProductPack } from '../products/ProductPack';
 
+import { formatRowRate } from './planLabels';
 import { useLabelContext } from './useLabelContext';
 
 /** A row's type, product and rate. It opens the product. */
 export function RowHeading({ row, isDue }: { row: PlanRow; isDue: boolean }): ReactElement {
-  const { t, language } = useLabelContext();
+  const context = useLabelContext();
+  const { t, language } = context;
   const navigation = useAppNavigation();
   const isNarrow = useIsNarrow();
   const repetitions = row.applicationCount > 1 ? ` × ${row.applicationCount}` : '';
@@ -36,7 +38,7 @@ export function RowHeading({ row, isDue }: { row: PlanRow; isDue: boolean }): Re
           {row.productName}
         </Text>
       </View>
-      <View className="items-end">
+      <View role="img" aria-label={formatRowRate(row, context)} className="items-end">
         <Text variant={isNarrow ? 'subtitle' : 'title'}>
           {formatEnteredNumber(row.rate, language)}
         </Text>

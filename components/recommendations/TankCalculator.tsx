@@ -28,6 +28,17 @@ interface TankCalculatorProps {
   onClose: () => void;
 }
 
+/** How the grower's own spray volume departs from the recommended one, where that matters. */
+function findVolumeWarning({
+  unit,
+  sprayVolumeLPerHa: volume,
+  recommendedSprayVolumeLPerHa: recommendedVolume,
+}: PlanRow): 'concentrated' | 'lessProduct' | 'moreProduct' | null {
+  if (volume === null || recommendedVolume === null || volume === recommendedVolume) return null;
+  if (unit === 'g/hL') return volume < recommendedVolume ? 'lessProduct' : 'moreProduct';
+  return volume < recommendedVolume ? 'concentrated' : null;
+}
+
 export function TankCalculator({ cropId, row, onClose }: TankCalculatorProps): ReactElement {
   const { t, language } = useLabelContext();
   const dispatch = useAppDispatch();
@@ -38,10 +49,7 @@ export function TankCalculator({ cropId, row, onClose }: TankCalculatorProps): R
   const [isSprayVolumeInvalid, setIsSprayVolumeInvalid] = useState(false);
 
   const recommendedVolume = row.recommendedSprayVolumeLPerHa;
-  const isConcentrated =
-    row.unit !== 'g/hL' &&
-    ownSprayVolume !== undefined &&
-    ownSprayVolume < (recommendedVolume ?? 0);
+  const warning = findVolumeWarning(row);
 
   return (
     <Sheet isVisible title={t('recommendations.tank.title')} onClose={onClose}>
@@ -76,7 +84,7 @@ export function TankCalculator({ cropId, row, onClose }: TankCalculatorProps): R
         areaHa={areaHa}
         tankVolumeL={tankVolumeL}
       />
-      {isConcentrated && <Notice tone="warning" message={t('recommendations.tank.concentrated')} />}
+      {warning && <Notice tone="warning" message={t(`recommendations.tank.${warning}`)} />}
       <Text variant="caption" color="secondary">
         {t('recommendations.tank.perApplication')}
         {recommendedVolume !== null &&

@@ -22,18 +22,20 @@ function LoadTile({ title, row, quantity, volumeL }: LoadTileProps): ReactElemen
   return (
     <View
       accessible
-      className="min-w-32 flex-1 items-center justify-end rounded-card bg-primary-tint px-2 py-4"
+      className="flex-row flex-wrap items-center gap-x-3 rounded-card bg-primary-tint px-4 py-3"
     >
-      <Text variant="caption" weight="bold" color="primary-strong" className="text-center">
-        {title}
-      </Text>
+      <View className="grow basis-32">
+        <Text weight="bold" color="primary-strong">
+          {title}
+        </Text>
+        <Text variant="caption" color="secondary">
+          {t('recommendations.tank.inVolume', {
+            volume: formatQuantity({ value: volumeL, measure: 'L' }, language),
+          })}
+        </Text>
+      </View>
       <Text variant="title">
         {formatQuantity({ value: quantity, measure: getRateMeasure(row.unit) }, language)}
-      </Text>
-      <Text variant="caption" color="secondary" className="text-center">
-        {t('recommendations.tank.inVolume', {
-          volume: formatQuantity({ value: volumeL, measure: 'L' }, language),
-        })}
       </Text>
     </View>
   );
@@ -57,14 +59,12 @@ export function TankResult({ row, areaHa, tankVolumeL }: TankResultProps): React
     return (
       <>
         {quantity !== null && (
-          <View className="flex-row">
-            <LoadTile
-              title={t('recommendations.tank.perFullTank')}
-              row={row}
-              quantity={quantity}
-              volumeL={tankVolumeL}
-            />
-          </View>
+          <LoadTile
+            title={t('recommendations.tank.perFullTank')}
+            row={row}
+            quantity={quantity}
+            volumeL={tankVolumeL}
+          />
         )}
         <Notice
           tone="info"
@@ -79,7 +79,7 @@ export function TankResult({ row, areaHa, tankVolumeL }: TankResultProps): React
   const loads = calculateTankLoads({ ...row, areaHa, sprayVolumeLPerHa, tankVolumeL });
   const count = loads.fullTankCount;
   return (
-    <View className="flex-row flex-wrap gap-2.5">
+    <View className="gap-2">
       {count > 0 && (
         <LoadTile
           title={t('recommendations.tank.fullTanks', { count, tankCount: formatNumber(count) })}

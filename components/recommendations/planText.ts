@@ -1,20 +1,19 @@
 /** A recommendation as plain text, for the share sheet and for a message to the representative. */
 
-import { calculateRowTotal, splitConditionalRows, type PlanRow } from '@/domain/fieldPlan';
+import { splitConditionalRows, type PlanRow } from '@/domain/fieldPlan';
 import { listPurchases } from '@/domain/purchases';
-import {
-  appendUnit,
-  formatEnteredNumber,
-  formatQuantity,
-  formatRate,
-} from '@/domain/quantityFormat';
+import { appendUnit, formatEnteredNumber } from '@/domain/quantityFormat';
 import { groupRowsBySeason } from '@/domain/seasons';
 import type { RecommendationResponse } from '@/store/api/generated/publicApi';
 import type { Field } from '@/store/fields/fieldsSlice';
 
 import {
+  formatIrrigationMode,
   formatMonths,
   formatOmissions,
+  formatRowRate,
+  formatRowQuantities,
+  formatSprayVolume,
   formatPacks,
   formatPurchaseCaveat,
   formatPurchaseQuantity,
@@ -35,41 +34,38 @@ function joinLines(lines: readonly (string | false)[], separator = '\n'): string
 }
 
 function formatSubject(
-  { cropName, regionName, irrigationMode = 'any', areaHa }: PlanSubject,
-  { t, language }: LabelContext,
+  { cropName, regionName, irrigationMode, areaHa }: PlanSubject,
+  context: LabelContext,
 ): string {
   return joinParts([
     cropName,
     regionName,
-    irrigationMode !== 'any' && t(`recommendations.irrigation.${irrigationMode}`),
-    areaHa !== undefined && appendUnit(formatEnteredNumber(areaHa, language), 'ha'),
+    formatIrrigationMode(irrigationMode, context),
+    areaHa !== undefined && appendUnit(formatEnteredNumber(areaHa, context.language), 'ha'),
   ]);
 }
 
 function formatRow(row: PlanRow, areaHa: number | undefined, context: LabelContext): string {
-  const { t, language, localize } = context;
-  const total = areaHa === undefined ? null : calculateRowTotal(row, areaHa);
-  const rate = formatRate(row, language);
+  const { t, localize } = context;
+  const quantities = formatRowQuantities(row, areaHa, context);
   const details = [
     joinParts([
       t(`recommendations.types.${row.fertType}`),
       formatMonths(row, context),
       formatTiming(row, context),
     ]),
-    row.sprayVolumeLPerHa !== null &&
-      t('recommendations.row.sprayVolume', {
-        volume: formatEnteredNumber(row.sprayVolumeLPerHa, language),
-      }),
+    formatSprayVolume(row, context),
     joinParts([row.isConditional && t('recommendations.row.conditional'), localize(row.note)]),
-    total !== null && t('recommendations.row.total', { quantity: formatQuantity(total, language) }),
+    quantities !== null &&
+      t(`recommendations.row.${row.applicationCount > 1 ? 'repeatedTotal' : 'total'}`, {
+        quantity: quantities.total,
+        each: quantities.perApplication,
+      }),
   ];
-  const heading = t(
-    row.applicationCount > 1 ? 'recommendations.text.repeatedRow' : 'recommendations.text.row',
-    {
-      product: row.productName,
-      rate,
-    },
-  );
+  const heading = t('recommendations.text.row', {
+    product: row.productName,
+    rate: formatRowRate(row, context),
+  });
   return joinLines([`- ${heading}`, ...details], '\n  ');
 }
 
@@ -100,8 +96,13 @@ export function formatPlanText(
   const { t, formatDate } = context;
   const { areaHa } = subject;
   const { regularRows, conditionalRows } = splitConditionalRows(rows);
-  const supply = formatSupply(regularRows, context);
   const conditionalSupply = formatSupply(conditionalRows, context);
+  const supplyText = joinLines([
+    formatSupply(regularRows, context),
+    conditionalSupply !== '' &&
+      t('recommendations.supply.conditional', { supply: conditionalSupply }),
+    formatOmissions(listOmissions(rows), context),
+  ]);
 
   const sections = [
     joinLines([
@@ -117,14 +118,7 @@ export function formatPlanText(
     ),
     formatPurchases(t('recommendations.purchases.title'), regularRows, areaHa, context),
     formatPurchases(t('recommendations.purchases.conditional'), conditionalRows, areaHa, context),
-    supply !== '' &&
-      joinLines([
-        t('recommendations.supply.title').toUpperCase(),
-        supply,
-        conditionalSupply !== '' &&
-          t('recommendations.supply.conditional', { supply: conditionalSupply }),
-        formatOmissions(listOmissions(rows), context),
-      ]),
+    supplyText !== '' && joinLines([t('recommendations.supply.title').toUpperCase(), supplyText]),
     t('recommendations.disclaimer'),
   ];
   return joinLines(sections, '\n\n');

@@ -4,7 +4,7 @@ import { useAppSelector } from '@/store/hooks';
 
 import { useRegionRecommendations } from './useRegionRecommendations';
 
-export interface CropRecommendation {
+interface CropRecommendation {
   /** The one for the grower's irrigation mode; rainfed until they choose. */
   recommendation: RecommendationResponse | undefined;
   hasIrrigationChoice: boolean;
@@ -16,10 +16,12 @@ export function useCropRecommendation(
 ): CropRecommendation {
   const { currentData: recommendations = [] } = useRegionRecommendations();
   const field = useAppSelector((state) => selectField(state, cropId));
-  const irrigationMode = requestedMode ?? field.irrigationMode ?? 'rainfed';
   const candidates = recommendations.filter((it) => it.cropId === cropId && it.rows.length > 0);
+  const findByMode = (mode: IrrigationMode | undefined): RecommendationResponse | undefined =>
+    candidates.find((it) => it.irrigationMode === mode);
   return {
-    recommendation: candidates.find((it) => it.irrigationMode === irrigationMode) ?? candidates[0],
+    recommendation:
+      findByMode(requestedMode) ?? findByMode(field.irrigationMode ?? 'rainfed') ?? candidates[0],
     hasIrrigationChoice: candidates.length > 1,
   };
 }

@@ -13,7 +13,9 @@ export function useDueLabel(cropId: string): string | undefined {
   const localMonth = useLocalMonth();
   const { recommendation } = useCropRecommendation(cropId);
 
-  const next = findNextDueRow(recommendation?.rows ?? [], localMonth);
+  // Home has no room for a condition, and without it the label would read as an instruction.
+  const regularRows = recommendation?.rows.filter((row) => !row.isConditional) ?? [];
+  const next = findNextDueRow(regularRows, localMonth);
   if (!next) return undefined;
   if (next.month === localMonth.month) return t('recommendations.due.now');
   return getMonthRange(next.row)

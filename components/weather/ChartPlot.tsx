@@ -67,7 +67,7 @@ function DayMarks({ column }: { column: ChartColumn }): ReactElement {
   const { x, date, offset, values, plot } = column;
   const weekday = (
     <ChartLabel x={x} y={weekdayBaseline} color={offset === 0 ? 'ink' : 'secondary'}>
-      {formatDate(date, 'dd').charAt(0).toUpperCase()}
+      {formatDate(date, 'ddd').charAt(0).toUpperCase()}
     </ChartLabel>
   );
   if (!values || !plot) {

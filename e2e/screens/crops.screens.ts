@@ -43,7 +43,7 @@ test('crops and a recommendation', async ({ app, page, capture }) => {
   await scrollTo(page, t('recommendations.supply.title'));
   await capture('crops-recommendation-totals');
 
-  await app.press(`${t('recommendations.tank.title')}, 700`);
+  await app.press(t('recommendations.row.sprayVolume', { volume: 700 }));
   await capture('crops-tank-empty');
   await getInput(t('recommendations.inputs.tankVolume')).fill('1000');
   await capture('crops-tank');

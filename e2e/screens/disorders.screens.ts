@@ -39,7 +39,7 @@ test('identifier', async ({ app, page, capture }) => {
   await capture('disorders-no-matches');
   await app.press(t('disorders.crops.change', { crop: '' }));
   await capture('disorders-crop-sheet');
-  await page.getByLabel(t('disorders.crops.search')).fill('xyz');
+  await page.getByLabel(t('crops.search')).fill('xyz');
   await capture('disorders-crop-sheet-no-results');
 });
 
@@ -130,6 +130,6 @@ test('states', async ({ app, page, capture }) => {
   await capture('disorders-empty');
   await app.mockResponse('/crops', []);
   await app.open('/identify');
-  await expect(page.getByText(app.t('disorders.crops.emptyTitle'))).toBeVisible();
+  await expect(page.getByText(app.t('crops.empty.title'))).toBeVisible();
   await capture('disorders-empty-catalogue');
 });

@@ -11,7 +11,7 @@ test('products and a product', async ({ app, page, capture }) => {
   await capture('products');
   await app.press(t('products.methods.foliar'), 'radio');
   await capture('products-foliar');
-  await searchField.fill('8-15-15');
+  await searchField.fill('cactus');
   await capture('products-no-match');
   await app.press(t('products.noMatch.action'));
   await searchField.fill('magnes');

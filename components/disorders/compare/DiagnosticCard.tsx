@@ -15,7 +15,7 @@ import { useOpenDisorder } from '../useOpenDisorder';
 
 interface DiagnosticCardProps {
   disorder: DisorderResponse;
-  /** Organs and symptoms that this disorder lacks are marked as distinguishing. */
+  /** The organs and symptoms that only `disorder` has are marked as distinguishing. */
   otherDisorder?: DisorderResponse;
 }
 

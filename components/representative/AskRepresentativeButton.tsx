@@ -5,9 +5,9 @@ import { Button, type ButtonProps } from '../common/Button';
 import { useIsNarrow } from '../common/useIsNarrow';
 
 export function AskRepresentativeButton(
-  props: Pick<ButtonProps, 'onPress' | 'variant'>,
+  props: Pick<ButtonProps, 'onPress' | 'variant' | 'className'>,
 ): ReactElement {
   const { t } = useTranslation();
-  const icon = useIsNarrow() ? undefined : 'chatbubble-ellipses-outline';
-  return <Button label={t('disorders.ask')} icon={icon} {...props} />;
+  const icon = useIsNarrow() ? undefined : 'chatbubble-outline';
+  return <Button label={t('recommendations.ask')} icon={icon} {...props} />;
 }

@@ -10,7 +10,7 @@ from terrafolia.adapters.disk_storage import DiskStorage
 from terrafolia.catalogue.models import Disorder, DisorderImage, SimilarDisorder
 from terrafolia.core.languages import LanguageMap
 
-IMAGE_CREDIT = "Terrafolia illustration"
+IMAGE_CREDIT = "Terrafolia"
 CAPTIONS_BY_STAGE: dict[str, LanguageMap] = {
     "advanced": {
         "en": "Illustration: advanced stage",

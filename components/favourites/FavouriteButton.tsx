@@ -1,8 +1,9 @@
-import { useState, type ReactElement } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { FavouriteKind } from '@/store/favourites/favouritesSlice';
-import { useAppSelector } from '@/store/hooks';
+import { favouriteChanged, type FavouriteKind } from '@/store/favourites/favouritesSlice';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectUser } from '@/store/session/sessionSlice';
 
 import { AccountButtons } from '../auth/AccountButtons';
@@ -20,11 +21,27 @@ interface FavouriteButtonProps {
 
 export function FavouriteButton({ kind, id, name }: FavouriteButtonProps): ReactElement {
   const { t } = useTranslation();
-  const user = useAppSelector(selectUser);
+  const dispatch = useAppDispatch();
+  const isSignedIn = useAppSelector(selectUser) !== null;
   const { favouriteIds, toggleFavourite } = useFavourites(kind);
   const [isInvitationVisible, setIsInvitationVisible] = useState(false);
   const isFavourite = favouriteIds.includes(id);
   const closeInvitation = (): void => setIsInvitationVisible(false);
+
+  // A guest who accepts the invitation and returns with an account gets the favourite.
+  const isPending = useRef(false);
+  useFocusEffect(
+    useCallback(() => {
+      if (isPending.current && isSignedIn)
+        dispatch(favouriteChanged({ kind, id, isFavourite: true }));
+      isPending.current = false;
+    }, [dispatch, id, isSignedIn, kind]),
+  );
+
+  function acceptInvitation(): void {
+    isPending.current = true;
+    closeInvitation();
+  }
 
   return (
     <>
@@ -33,7 +50,7 @@ export function FavouriteButton({ kind, id, name }: FavouriteButtonProps): React
         label={t(isFavourite ? 'profile.favourites.remove' : 'profile.favourites.add', { name })}
         surface="white"
         color={isFavourite ? 'star' : 'ink'}
-        onPress={() => (user ? toggleFavourite(id) : setIsInvitationVisible(true))}
+        onPress={() => (isSignedIn ? toggleFavourite(id) : setIsInvitationVisible(true))}
       />
       <Dialog
         isVisible={isInvitationVisible}
@@ -42,7 +59,7 @@ export function FavouriteButton({ kind, id, name }: FavouriteButtonProps): React
         message={t('auth.required.favourites.message')}
         onClose={closeInvitation}
       >
-        <AccountButtons onBeforeNavigate={closeInvitation} />
+        <AccountButtons onBeforeNavigate={acceptInvitation} />
         <Button label={t('auth.notNow')} variant="link" onPress={closeInvitation} />
       </Dialog>
     </>

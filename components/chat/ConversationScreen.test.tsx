@@ -62,6 +62,17 @@ describe('the thread', () => {
     expect(await findComposer()).toHaveDisplayValue('Half a thought');
   });
 
+  test('opens a sent photo offline', async () => {
+    await pickFromGallery(environment, buildPickedPhoto());
+    await press('Send');
+    await screen.findByText(/· Sent/);
+    await setOnline(environment, false);
+
+    await press('Photo 1 of 1');
+
+    expect(await screen.findByRole('button', { name: 'Zoom in' })).toBeOnTheScreen();
+  });
+
   test('follows a queued message to the new representative', async () => {
     await setOnline(environment, false);
     await sendText('Queued');

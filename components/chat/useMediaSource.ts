@@ -6,14 +6,16 @@ import { useServices } from '@/services/ServicesContext';
 import { useAppSelector } from '@/store/hooks';
 import { selectToken } from '@/store/session/sessionSlice';
 
+export function usePrivateMediaHeaders(): Record<string, string> {
+  const token = useAppSelector(selectToken);
+  return useMemo(() => ({ Authorization: `Bearer ${token}` }), [token]);
+}
+
 /** A private image on the server. Its URL is stable, so the image cache serves it offline. */
 export function usePrivateImageSource(url: string): ImageSource {
   const { api } = useServices();
-  const token = useAppSelector(selectToken);
-  return useMemo(
-    () => ({ uri: resolveUrl(api.origin, url), headers: { Authorization: `Bearer ${token}` } }),
-    [api.origin, token, url],
-  );
+  const headers = usePrivateMediaHeaders();
+  return useMemo(() => ({ uri: resolveUrl(api.origin, url), headers }), [api.origin, headers, url]);
 }
 
 /** The URI of a file in the attachment store; null until it is known, or if the file is gone. */

@@ -3,13 +3,15 @@ import { useTranslation } from 'react-i18next';
 
 import { useErrorMessage } from '@/i18n/useErrorMessage';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
-import { fetchSignedUrls, getAttachmentUrls, type MediaUrls } from '@/store/chat/mediaUrls';
+import { fetchSignedUrls, getAttachmentUrls } from '@/store/chat/mediaUrls';
 import { useAppDispatch } from '@/store/hooks';
 
 import { showToast } from '../common/Toast';
 import { ImageViewer } from '../media/ImageViewer';
+import type { GalleryImage } from '../media/ZoomableImage';
 
 import type { TimelineItem } from './timeline';
+import { usePrivateMediaHeaders } from './useMediaSource';
 
 interface MediaViewer {
   /** Shows the message's photos, or plays its video, on the full screen. */
@@ -22,17 +24,26 @@ export function useMediaViewer(): MediaViewer {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const getErrorMessage = useErrorMessage();
-  const [gallery, setGallery] = useState<{ images: MediaUrls[]; initialIndex: number }>();
+  const headers = usePrivateMediaHeaders();
+  const [gallery, setGallery] = useState<{ images: GalleryImage[]; initialIndex: number }>();
 
-  async function openMedia({ kind, message }: TimelineItem, index: number): Promise<void> {
-    const media = kind === 'stored' ? message.media : message.attachments;
+  async function getSources({ kind, message }: TimelineItem): Promise<GalleryImage[]> {
+    if (kind === 'unsent') return dispatch(getAttachmentUrls(message.attachments));
+    // A browser's video element sends no headers. Photos keep the URLs that the image cache knows.
+    if (message.media[0]?.type === 'video') return dispatch(fetchSignedUrls(message));
+    return message.media.map(({ url, thumbUrl }) => ({ url, thumbUrl, headers }));
+  }
+
+  async function openMedia(item: TimelineItem, index: number): Promise<void> {
+    const media = item.kind === 'stored' ? item.message.media : item.message.attachments;
     try {
-      const urls = await dispatch(
-        kind === 'stored' ? fetchSignedUrls(message) : getAttachmentUrls(message.attachments),
-      );
-      if (media[index]?.type === 'photo') setGallery({ images: urls, initialIndex: index });
-      else
-        navigation.navigate('Video', { url: urls[index]?.url ?? '', title: t('chat.media.video') });
+      const sources = await getSources(item);
+      if (media[index]?.type === 'photo') {
+        setGallery({ images: sources, initialIndex: index });
+      } else {
+        const url = sources[index]?.url ?? '';
+        navigation.navigate('Video', { url, title: t('chat.media.video') });
+      }
     } catch (error) {
       showToast(getErrorMessage(error));
     }

@@ -1,5 +1,5 @@
 import { Image, type ImageContentFit, type ImageProps } from 'expo-image';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { resolveUrl } from '@/services/apiConnection';
@@ -17,6 +17,8 @@ interface RemoteImageProps
   url: string | null | undefined;
   /** A smaller version, shown while `url` loads and whenever it cannot. */
   thumbUrl?: string | null;
+  /** Sent with the requests for both URLs. */
+  headers?: Record<string, string>;
   /** The accessible description. Without it the image is decorative. */
   label?: string;
   contentFit?: ImageContentFit;
@@ -28,6 +30,7 @@ interface RemoteImageProps
 export function RemoteImage({
   url,
   thumbUrl,
+  headers,
   label,
   contentFit = 'cover',
   placeholder = <Icon name="image-outline" size={28} color="inactive" />,
@@ -45,14 +48,17 @@ export function RemoteImage({
     .filter(
       (it) => !failures.some((failure) => failure.uri === it && failure.isOnline === isOnline),
     );
+  // A browser fetches a source with headers again whenever the object changes.
+  const source = useMemo(() => ({ uri, headers }), [headers, uri]);
+  const thumbSource = useMemo(() => ({ uri: thumbUri, headers }), [headers, thumbUri]);
 
   return (
     <View className={`items-center justify-center overflow-hidden ${className}`} style={style}>
       {uri ? (
         <Image
           {...imageProps}
-          source={{ uri }}
-          placeholder={thumbUri ? { uri: thumbUri } : undefined}
+          source={source}
+          placeholder={thumbUri ? thumbSource : undefined}
           recyclingKey={url}
           contentFit={contentFit}
           placeholderContentFit={contentFit}

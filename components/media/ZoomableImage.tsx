@@ -12,6 +12,7 @@ import { useZoom } from './useZoom';
 export interface GalleryImage {
   url: string;
   thumbUrl?: string | null;
+  headers?: Record<string, string>;
   caption?: string;
 }
 
@@ -59,6 +60,7 @@ export function ZoomableImage({
             <RemoteImage
               url={image.url}
               thumbUrl={image.thumbUrl}
+              headers={image.headers}
               contentFit="contain"
               allowDownscaling={false}
               onLoad={({ source }) => {

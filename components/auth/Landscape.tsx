@@ -23,8 +23,8 @@ const FURROWS = [
   'M335 143Q430 185 520 260',
 ].join('');
 const TREES = [
-  { x: -190, y: 108, radius: 13 },
-  { x: -152, y: 98, radius: 16 },
+  { x: -470, y: 100, radius: 13 },
+  { x: -432, y: 92, radius: 16 },
   { x: 2, y: 80, radius: 14 },
   { x: 39, y: 70, radius: 11.5 },
   { x: 74, y: 67, radius: 15 },

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import type { Profession } from '@/store/api/generated/publicApi';
 
 import { Chip } from '../common/Chip';
-import { Text } from '../common/Text';
+import { Field } from '../common/Field';
 
 const PROFESSIONS: readonly Profession[] = ['grower', 'technician', 'distributor'];
 
@@ -18,10 +18,7 @@ export function ProfessionField({ value, onChange }: ProfessionFieldProps): Reac
   const { t } = useTranslation();
   const label = t('auth.fields.profession');
   return (
-    <View className="gap-1.5">
-      <Text variant="caption" weight="bold" color="secondary">
-        {label}
-      </Text>
+    <Field label={label}>
       <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-1.5">
         {PROFESSIONS.map((profession) => (
           <Chip
@@ -33,6 +30,6 @@ export function ProfessionField({ value, onChange }: ProfessionFieldProps): Reac
           />
         ))}
       </View>
-    </View>
+    </Field>
   );
 }

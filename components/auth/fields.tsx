@@ -17,7 +17,7 @@ import type { TextFieldProps } from '../common/TextField';
 
 import { PasswordChecklist } from './PasswordChecklist';
 
-interface FieldProps<Values extends FieldValues> extends Partial<TextFieldProps> {
+interface AccountFieldProps<Values extends FieldValues> extends Partial<TextFieldProps> {
   control: Control<Values>;
   name: FieldPathByValue<Values, string>;
 }
@@ -39,7 +39,9 @@ function useMaxLengthRule(max: number): (text: string) => true | string {
   return (text) => countCharacters(text) <= max || t('auth.errors.tooLong', { max });
 }
 
-export function NameField<Values extends FieldValues>(props: FieldProps<Values>): ReactElement {
+export function NameField<Values extends FieldValues>(
+  props: AccountFieldProps<Values>,
+): ReactElement {
   const { t } = useTranslation();
   const maxLength = useMaxLengthRule(MAX_NAME_LENGTH);
   const required = (name: string): true | string =>
@@ -57,7 +59,9 @@ export function NameField<Values extends FieldValues>(props: FieldProps<Values>)
   );
 }
 
-export function EmailField<Values extends FieldValues>(props: FieldProps<Values>): ReactElement {
+export function EmailField<Values extends FieldValues>(
+  props: AccountFieldProps<Values>,
+): ReactElement {
   const { t } = useTranslation();
   return (
     <FormTextField
@@ -74,7 +78,9 @@ export function EmailField<Values extends FieldValues>(props: FieldProps<Values>
   );
 }
 
-export function PasswordField<Values extends FieldValues>(props: FieldProps<Values>): ReactElement {
+export function PasswordField<Values extends FieldValues>(
+  props: AccountFieldProps<Values>,
+): ReactElement {
   const { t } = useTranslation();
   const maxLength = useMaxLengthRule(MAX_PASSWORD_LENGTH);
   return (
@@ -90,7 +96,7 @@ export function PasswordField<Values extends FieldValues>(props: FieldProps<Valu
 }
 
 export function NewPasswordField<Values extends FieldValues>(
-  props: FieldProps<Values>,
+  props: AccountFieldProps<Values>,
 ): ReactElement {
   const { t } = useTranslation();
   const password = useWatch({ control: props.control, name: props.name });

@@ -46,7 +46,7 @@ export function ConversationHeader({
       {canRequestVisit && (
         <IconButton
           icon="calendar-outline"
-          label={t('chat.requestVisit')}
+          label={t('representative.requestVisit')}
           onPress={() => navigation.navigate('RequestVisit')}
         />
       )}

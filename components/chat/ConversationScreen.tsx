@@ -11,12 +11,11 @@ import { selectLocation } from '@/store/location/locationSlice';
 import { selectUser } from '@/store/session/sessionSlice';
 
 import { AccountRequired } from '../auth/AccountRequired';
-import { Button } from '../common/Button';
-import { EmptyState } from '../common/EmptyState';
 import { QueryView } from '../common/QueryView';
 import { Screen } from '../common/Screen';
 import { ScreenHeader } from '../common/ScreenHeader';
 import { WithdrawnState } from '../common/WithdrawnState';
+import { OwnAccountState } from '../representative/OwnAccountState';
 
 import { ConversationView } from './ConversationView';
 import { buildDestination, findCurrentConversationId } from './destination';
@@ -81,11 +80,7 @@ function ExistingConversation({
   );
 }
 
-export function ConversationScreen({
-  navigation,
-  route,
-}: ScreenProps<'Conversation'>): ReactElement {
-  const { t } = useTranslation();
+export function ConversationScreen({ route }: ScreenProps<'Conversation'>): ReactElement {
   const user = useAppSelector(selectUser);
   const conversationId = route.params?.conversationId;
 
@@ -96,16 +91,7 @@ export function ConversationScreen({
     return (
       <TitledContent>
         <AccountRequired feature="messages">
-          <EmptyState
-            art="tractor"
-            title={t('chat.inboxOnly.title')}
-            message={t('chat.inboxOnly.message')}
-          >
-            <Button
-              label={t('chat.inboxOnly.action')}
-              onPress={() => navigation.replace('Inbox')}
-            />
-          </EmptyState>
+          <OwnAccountState />
         </AccountRequired>
       </TitledContent>
     );

@@ -71,7 +71,7 @@ export function ThreadContent({
     return (
       <ScrollView contentContainerClassName="grow" tabIndex={0}>
         <EmptyState
-          art="identifierLeaf"
+          art="messages"
           title={t(isTeam ? 'chat.empty.teamTitle' : 'chat.empty.title')}
           message={t(isTeam ? 'chat.empty.teamMessage' : 'chat.empty.message')}
         />

@@ -41,7 +41,7 @@ export function useOtherParty(conversation: ConversationResponse | undefined): O
 
   const person = contact?.representative;
   const role = t(
-    conversation?.isOpen === false ? 'chat.formerRepresentative' : 'chat.representative',
+    conversation?.isOpen === false ? 'representative.formerRepresentative' : 'chat.representative',
   );
   if (person)
     return {
@@ -52,5 +52,5 @@ export function useOtherParty(conversation: ConversationResponse | undefined): O
     };
   if (!contact || conversation?.isOpen === false)
     return { kind: 'representative', title: role, subtitle: region };
-  return { kind: 'team', title: t('chat.team'), subtitle: t('chat.generalContact') };
+  return { kind: 'team', title: t('representative.team'), subtitle: t('chat.generalContact') };
 }

@@ -5,6 +5,7 @@ import { getTintColor, type Hue } from '@/theme';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { useIsNarrow } from './useIsNarrow';
 
 const TONES = {
   info: { hue: 'primary', icon: 'information-circle-outline' },
@@ -29,12 +30,13 @@ export function Notice({
   isBanner = false,
 }: NoticeProps): ReactElement {
   const { hue, icon: toneIcon } = TONES[tone];
+  const isCrowded = useIsNarrow() && action !== undefined;
   return (
     <View
       className={`flex-row items-center gap-2.5 ${isBanner ? 'px-gutter' : 'rounded-tile px-3.5'}`}
       style={{ backgroundColor: getTintColor(hue) }}
     >
-      <Icon name={icon ?? toneIcon} color={hue} />
+      {!isCrowded && <Icon name={icon ?? toneIcon} color={hue} />}
       <Text
         role={tone === 'error' ? 'alert' : undefined}
         variant="caption"

@@ -4,16 +4,11 @@ import { TextInput, View, type TextInputInstance, type TextInputProps } from 're
 
 import { colors } from '@/theme';
 
+import { Field, type FieldProps } from './Field';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
-import { Text } from './Text';
 
-export interface TextFieldProps extends Omit<TextInputProps, 'className' | 'style'> {
-  label: string;
-  /** Keeps `label` as the accessible name only. */
-  isLabelHidden?: boolean;
-  hint?: string;
-  error?: string;
+export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'className' | 'style'> {
   icon?: IconName;
   trailing?: ReactNode;
   ref?: Ref<TextInputInstance>;
@@ -21,7 +16,7 @@ export interface TextFieldProps extends Omit<TextInputProps, 'className' | 'styl
 
 export function TextField({
   label,
-  isLabelHidden = false,
+  isLabelHidden,
   hint,
   error,
   icon,
@@ -37,12 +32,7 @@ export function TextField({
   const focusClass = isFocused ? 'border-primary' : 'border-input';
 
   return (
-    <View className="gap-1.5">
-      {!isLabelHidden && (
-        <Text variant="caption" weight="bold" color="secondary">
-          {label}
-        </Text>
-      )}
+    <Field label={label} isLabelHidden={isLabelHidden} hint={hint} error={error}>
       <View
         className={`min-h-control flex-row items-center gap-2 rounded-[25px] border-[1.5px] bg-input pl-4 pr-1 ${error ? 'border-error' : focusClass}`}
       >
@@ -73,16 +63,6 @@ export function TextField({
         )}
         {trailing}
       </View>
-      {error || hint ? (
-        <Text
-          role={error ? 'alert' : undefined}
-          variant="caption"
-          color={error ? 'error' : 'secondary'}
-          className="px-1"
-        >
-          {error || hint}
-        </Text>
-      ) : null}
-    </View>
+    </Field>
   );
 }

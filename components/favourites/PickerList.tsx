@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import type { Query } from '@/store/api/queries';
 import type { FavouriteKind } from '@/store/favourites/favouritesSlice';
@@ -39,12 +40,14 @@ export function PickerList<Item extends { id: string }>({
   const pullToRefresh = usePullToRefresh(query.refetch);
 
   const emptyState = (
-    <CatalogueEmptyState
-      kind={`${kind}s`}
-      isCatalogueEmpty={query.currentData?.length === 0}
-      onRefresh={query.refetch}
-      onShowAll={() => search.setText('')}
-    />
+    <View style={{ marginHorizontal: -LIST_PADDING }}>
+      <CatalogueEmptyState
+        kind={`${kind}s`}
+        isCatalogueEmpty={query.currentData?.length === 0}
+        onRefresh={query.refetch}
+        onShowAll={() => search.setText('')}
+      />
+    </View>
   );
 
   return (
@@ -61,9 +64,11 @@ export function PickerList<Item extends { id: string }>({
           maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={{ paddingHorizontal: LIST_PADDING, paddingBottom: LIST_PADDING }}
           ListHeaderComponent={
-            <Text variant="caption" color="secondary" className="px-2 pb-1.5 pt-1">
-              {t('profile.favourites.hint')}
-            </Text>
+            matches.length > 0 ? (
+              <Text variant="caption" color="secondary" className="px-2 pb-1.5 pt-1">
+                {t('profile.favourites.hint')}
+              </Text>
+            ) : null
           }
           ListEmptyComponent={emptyState}
           renderItem={({ item }) =>

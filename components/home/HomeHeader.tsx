@@ -10,7 +10,7 @@ import { AlertsButton } from '../alerts/AlertsButton';
 import { Avatar, getInitials } from '../common/Avatar';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
-import { useCurrentRegion } from '../location/useCurrentRegion';
+import { useLocationLabel } from '../location/useLocationLabel';
 import { useNowMs } from '../weather/useNowMs';
 
 function getDayPeriod(hour: number): 'morning' | 'afternoon' | 'evening' {
@@ -22,11 +22,10 @@ export function HomeHeader(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const user = useAppSelector(selectUser);
-  const { location, regionName } = useCurrentRegion();
+  const locationLabel = useLocationLabel();
 
   const greeting = t(`home.greeting.${getDayPeriod(new Date(useNowMs()).getHours())}`);
   const firstName = user?.name.split(' ')[0];
-  const place = [...new Set([location?.placeName, regionName])].filter(Boolean).join(' · ');
 
   return (
     <View className="flex-row items-center gap-3 px-gutter py-2">
@@ -51,7 +50,7 @@ export function HomeHeader(): ReactElement {
         <View className="flex-row items-center gap-1">
           <Icon name="location" size={14} color="primary" />
           <Text variant="caption" color="secondary" numberOfLines={1} className="shrink">
-            {place || t('home.changeLocation')}
+            {locationLabel || t('home.changeLocation')}
           </Text>
         </View>
       </Pressable>

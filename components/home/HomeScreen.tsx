@@ -14,41 +14,28 @@ import { useAppDispatch } from '@/store/hooks';
 
 import { SessionExpiredBanner } from '../auth/SessionExpiredBanner';
 import { Notice } from '../common/Notice';
+import { QueryView } from '../common/QueryView';
 import { RetryBanner } from '../common/RetryBanner';
 import { Screen } from '../common/Screen';
 import { ScrollBody } from '../common/ScrollBody';
-import { Skeleton } from '../common/Skeleton';
-import { useFavourites } from '../favourites/useFavourites';
 import { useCurrentRegion } from '../location/useCurrentRegion';
 import { LatestNews } from '../news/LatestNews';
 import { InboxCard } from '../representative/InboxCard';
+import { UnreadReplyNotice } from '../representative/UnreadReplyNotice';
 import { WeatherStrip } from '../weather/WeatherStrip';
 
-import { FavouriteCropCard } from './FavouriteCropCard';
-import { FavouriteProductCard } from './FavouriteProductCard';
-import { FavouriteStrip } from './FavouriteStrip';
+import { CatalogueSections } from './CatalogueSections';
 import { HomeHeader } from './HomeHeader';
-import { IdentifierCard } from './IdentifierCard';
-import { PickFavouritesCard } from './PickFavouritesCard';
-
-function findByIds<Item extends { id: string }>(items: Item[] = [], ids: string[]): Item[] {
-  return ids.flatMap((id) => items.find((item) => item.id === id) ?? []);
-}
 
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
-  const { isRegionMissing } = useCurrentRegion();
+  const { needsNewRegion } = useCurrentRegion();
   const catalogue = combineQueries({
     crops: useListCropsQuery(),
     products: useListProductsQuery(),
   });
-  const crops = findByIds(catalogue.currentData?.crops, useFavourites('crop').favouriteIds);
-  const products = findByIds(
-    catalogue.currentData?.products,
-    useFavourites('product').favouriteIds,
-  );
   const hasContent = catalogue.currentData !== undefined;
 
   function refresh(): unknown {
@@ -61,12 +48,12 @@ export function HomeScreen(): ReactElement {
     <Screen>
       <HomeHeader />
       <SessionExpiredBanner />
-      {catalogue.error !== undefined && (
-        <RetryBanner error={catalogue.error} hasContent={hasContent} onRetry={refresh} />
+      {hasContent && catalogue.error !== undefined && (
+        <RetryBanner error={catalogue.error} onRetry={refresh} />
       )}
       <ScrollBody className="gap-2 pt-2" onRefresh={refresh}>
         <View className="gap-3 px-gutter">
-          {isRegionMissing && (
+          {needsNewRegion && (
             <Notice
               tone="warning"
               icon="location-outline"
@@ -78,27 +65,20 @@ export function HomeScreen(): ReactElement {
             />
           )}
           <InboxCard />
+          <UnreadReplyNotice />
           <WeatherStrip />
         </View>
-        {!hasContent && catalogue.isFetching && (
-          <Skeleton rowCount={1} columnCount={3} rowHeight={140} />
-        )}
-        {hasContent && crops.length + products.length === 0 && <PickFavouritesCard />}
-        {crops.length > 0 && (
-          <FavouriteStrip kind="crop">
-            {crops.map((crop) => (
-              <FavouriteCropCard key={crop.id} crop={crop} />
-            ))}
-          </FavouriteStrip>
-        )}
-        <IdentifierCard />
-        {products.length > 0 && (
-          <FavouriteStrip kind="product">
-            {products.map((product) => (
-              <FavouriteProductCard key={product.id} product={product} />
-            ))}
-          </FavouriteStrip>
-        )}
+        {/* The banner stays above the weather, so a cached catalogue passes no error on. */}
+        <QueryView
+          query={{
+            ...catalogue,
+            error: hasContent ? undefined : catalogue.error,
+            refetch: refresh,
+          }}
+          skeleton={{ rowCount: 1, columnCount: 3, rowHeight: 140 }}
+        >
+          {(content) => <CatalogueSections {...content} onRefresh={refresh} />}
+        </QueryView>
         <LatestNews />
       </ScrollBody>
     </Screen>

@@ -21,7 +21,7 @@ import type { LocationSetup } from './useLocationSetup';
 export function DeviceLocationCard({ setup }: { setup: LocationSetup }): ReactElement {
   const { t } = useTranslation();
   const { openSettings } = useServices().geolocation;
-  const { location, isRegionMissing } = useCurrentRegion();
+  const { location, needsNewRegion } = useCurrentRegion();
   const locationLabel = useLocationLabel();
   const { failure, isLocating, locateDevice } = setup;
   const settingsAction = openSettings && {
@@ -31,7 +31,7 @@ export function DeviceLocationCard({ setup }: { setup: LocationSetup }): ReactEl
 
   return (
     <View className="gap-3 pb-2 pt-1">
-      {isRegionMissing && <Notice tone="warning" message={t('location.regionMissing')} />}
+      {needsNewRegion && <Notice tone="warning" message={t('location.regionMissing')} />}
       {failure && (
         <Notice
           tone="warning"

@@ -49,9 +49,11 @@ export function LocationIntro({
             <Text role="heading" variant="title" color="white" className="mt-3 text-center">
               {t('location.intro.title')}
             </Text>
-            <Text color="on-inverse" className="text-center">
-              {t('location.intro.message')}
-            </Text>
+            {!isNarrow && (
+              <Text color="on-inverse" className="text-center">
+                {t('location.intro.message')}
+              </Text>
+            )}
           </View>
           {BENEFITS.map(({ key, art }) => (
             <View

@@ -11,6 +11,8 @@ interface CurrentRegion {
   regionName: string;
   /** The location is set and the regions are known, but it has none of them. */
   isRegionMissing: boolean;
+  /** The region is missing, and there is another to pick. */
+  needsNewRegion: boolean;
 }
 
 export function useCurrentRegion(): CurrentRegion {
@@ -18,10 +20,12 @@ export function useCurrentRegion(): CurrentRegion {
   const location = useAppSelector(selectLocation);
   const { currentData: regions } = useListRegionsQuery();
   const region = regions?.find(({ id }) => id === location?.regionId);
+  const isRegionMissing = location !== null && regions !== undefined && region === undefined;
   return {
     location,
     region,
     regionName: localize(region?.name),
-    isRegionMissing: location !== null && regions !== undefined && region === undefined,
+    isRegionMissing,
+    needsNewRegion: isRegionMissing && regions.length > 0,
   };
 }

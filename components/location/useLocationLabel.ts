@@ -8,5 +8,5 @@ export function useLocationLabel(): string {
   const { location, regionName, isRegionMissing } = useCurrentRegion();
   if (!location) return t('location.notSet');
   const parts = [location.placeName, isRegionMissing ? t('location.noRegion') : regionName];
-  return parts.filter(Boolean).join(' · ');
+  return [...new Set(parts)].filter(Boolean).join(' · ');
 }

@@ -14,6 +14,7 @@ import { Screen } from '../common/Screen';
 import { TabHeader } from '../common/ScreenHeader';
 import { ScrollBody } from '../common/ScrollBody';
 import { useOfflineSummary } from '../offline/useOfflineSummary';
+import { getRoleKey } from '../profile/getRoleKey';
 import { RepresentativeCard } from '../representative/RepresentativeCard';
 
 import { FeatureTile } from './FeatureTile';
@@ -61,9 +62,7 @@ export function MoreScreen(): ReactElement {
         <Card className="px-3.5 py-1">
           <ListRow
             title={t('profile.title')}
-            subtitle={
-              user ? `${user.name} · ${t(`auth.professions.${user.profession}`)}` : t('more.guest')
-            }
+            subtitle={user ? `${user.name} · ${t(getRoleKey(user))}` : t('more.guest')}
             leading={<IconTile icon="person-outline" hue="slate" />}
             onPress={() => navigation.navigate('Profile')}
           />

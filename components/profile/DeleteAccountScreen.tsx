@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useGoBack } from '@/navigation/useGoBack';
-import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { selectUser } from '@/store/session/sessionSlice';
+import { useAppDispatch } from '@/store/hooks';
 import { deleteAccount } from '@/store/session/sessionThunks';
 
 import { PasswordField } from '../auth/fields';
@@ -16,6 +15,8 @@ import { Card } from '../common/Card';
 import { IconTile } from '../common/IconTile';
 import { Text } from '../common/Text';
 import { showToast } from '../common/Toast';
+import { useIsNarrow } from '../common/useIsNarrow';
+import { useIsRepresentative } from '../representative/useIsRepresentative';
 
 import { AccountFormLayout } from './AccountFormLayout';
 import { useReturnToWelcome } from './useReturnToWelcome';
@@ -25,7 +26,8 @@ export function DeleteAccountScreen(): ReactElement {
   const dispatch = useAppDispatch();
   const goBack = useGoBack();
   const returnToWelcome = useReturnToWelcome();
-  const isRep = useAppSelector(selectUser)?.role === 'rep';
+  const isNarrow = useIsNarrow();
+  const isRepresentative = useIsRepresentative();
 
   async function confirmDeletion({ password }: { password: string }): Promise<void> {
     await dispatch(deleteAccount(password));
@@ -39,7 +41,11 @@ export function DeleteAccountScreen(): ReactElement {
   });
   const consequences = [
     { icon: 'person-outline', hue: 'red', key: 'profile' },
-    { icon: 'chatbubbles-outline', hue: 'red', key: isRep ? 'repConversations' : 'conversations' },
+    {
+      icon: 'chatbubbles-outline',
+      hue: 'red',
+      key: isRepresentative ? 'repConversations' : 'conversations',
+    },
     { icon: 'leaf-outline', hue: 'green', key: 'catalogue' },
   ] as const;
 
@@ -51,7 +57,7 @@ export function DeleteAccountScreen(): ReactElement {
         </Text>
         {consequences.map(({ key, ...tileProps }) => (
           <View key={key} className="flex-row items-center gap-3">
-            <IconTile {...tileProps} />
+            {!isNarrow && <IconTile {...tileProps} />}
             <Text className="flex-1">{t(`profile.delete.${key}`)}</Text>
           </View>
         ))}

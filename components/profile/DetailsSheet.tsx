@@ -32,11 +32,13 @@ export function DetailsSheet({ user, ...sheetProps }: DetailsSheetProps): ReactE
   return (
     <Sheet title={t('profile.details')} {...sheetProps}>
       <NameField control={form.control} name="name" returnKeyType="done" />
-      <Controller
-        control={form.control}
-        name="profession"
-        render={({ field }) => <ProfessionField value={field.value} onChange={field.onChange} />}
-      />
+      {user.role !== 'rep' && (
+        <Controller
+          control={form.control}
+          name="profession"
+          render={({ field }) => <ProfessionField value={field.value} onChange={field.onChange} />}
+        />
+      )}
       <SubmitButton label={t('common.save')} submission={submission} />
     </Sheet>
   );

@@ -13,6 +13,7 @@ import { Text } from '../common/Text';
 import { useIsNarrow } from '../common/useIsNarrow';
 
 import { DetailsSheet } from './DetailsSheet';
+import { getRoleKey } from './getRoleKey';
 
 export function IdentityCard({ user }: { user: UserResponse }): ReactElement {
   const { t } = useTranslation();
@@ -35,7 +36,7 @@ export function IdentityCard({ user }: { user: UserResponse }): ReactElement {
         <Text variant="caption" color="white" numberOfLines={2} className="mb-2">
           {user.email}
         </Text>
-        <Tag label={t(`auth.professions.${user.profession}`)} hue="primary" />
+        <Tag label={t(getRoleKey(user))} hue="primary" />
       </View>
       <IconButton
         icon="create-outline"

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '@/store/hooks';
 import { selectUser } from '@/store/session/sessionSlice';
 
+import { AccountInvitation } from '../auth/AccountInvitation';
 import { SessionExpiredBanner } from '../auth/SessionExpiredBanner';
 import { Screen } from '../common/Screen';
 import { ScreenHeader } from '../common/ScreenHeader';
@@ -11,7 +12,6 @@ import { ScrollBody } from '../common/ScrollBody';
 
 import { AccountSection } from './AccountSection';
 import { FavouritesSection } from './FavouritesSection';
-import { GuestCard } from './GuestCard';
 import { IdentityCard } from './IdentityCard';
 import { PreferencesSection } from './PreferencesSection';
 import { SignOutDialog } from './SignOutDialog';
@@ -26,7 +26,15 @@ export function ProfileScreen(): ReactElement {
       <ScreenHeader title={t('profile.title')} />
       <SessionExpiredBanner />
       <ScrollBody className="gap-3 px-gutter pt-2">
-        {user ? <IdentityCard user={user} /> : <GuestCard />}
+        {user ? (
+          <IdentityCard user={user} />
+        ) : (
+          <AccountInvitation
+            hasLandscape
+            title={t('profile.guest.title')}
+            message={t('profile.guest.message')}
+          />
+        )}
         {user && <FavouritesSection />}
         <PreferencesSection user={user} />
         {user && <AccountSection onSignOut={() => setIsSignOutVisible(true)} />}

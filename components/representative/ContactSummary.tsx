@@ -28,10 +28,12 @@ export function SummaryRow({
     <View className="flex-1 flex-row items-center gap-3">
       {avatar}
       <View className="flex-1">
-        <Text variant="caption" color="secondary">
+        <Text variant="caption" color="secondary" numberOfLines={3}>
           {caption}
         </Text>
-        <Text variant="heading">{name}</Text>
+        <Text variant="heading" numberOfLines={2}>
+          {name}
+        </Text>
       </View>
     </View>
   );

@@ -14,7 +14,7 @@ export function OwnAccountState(): ReactElement {
   return (
     <ScrollBody className="">
       <EmptyState
-        art="tractor"
+        art="messages"
         title={t('representative.ownAccount.title')}
         message={t('representative.ownAccount.message')}
       >

@@ -5,6 +5,7 @@ import { combineQueries } from '@/store/api/queries';
 import { useAppSelector } from '@/store/hooks';
 import { selectIsSessionExpired, selectUser } from '@/store/session/sessionSlice';
 
+import { AccountInvitation } from '../auth/AccountInvitation';
 import { SessionExpiredBanner } from '../auth/SessionExpiredBanner';
 import { useConversations } from '../chat/useConversations';
 import { RetryBanner } from '../common/RetryBanner';
@@ -14,7 +15,6 @@ import { ScrollBody } from '../common/ScrollBody';
 
 import { ContactSection } from './ContactSection';
 import { GrowerThreads } from './GrowerThreads';
-import { GuestInvitation } from './GuestInvitation';
 import { OwnAccountState } from './OwnAccountState';
 import { useIsRepresentative } from './useIsRepresentative';
 import { useRegionContact } from './useRegionContact';
@@ -34,6 +34,7 @@ export function RepresentativeScreen(): ReactElement {
 }
 
 function GrowerContent(): ReactElement {
+  const { t } = useTranslation();
   const isSignedIn = useAppSelector(selectUser) !== null;
   const isSessionExpired = useAppSelector(selectIsSessionExpired);
   const queries = {
@@ -57,7 +58,10 @@ function GrowerContent(): ReactElement {
             <GrowerVisits query={queries.visits} />
           </>
         ) : (
-          <GuestInvitation />
+          <AccountInvitation
+            title={t('representative.guest.title')}
+            message={t('representative.guest.message')}
+          />
         )}
       </ScrollBody>
     </>

@@ -35,6 +35,9 @@ test('conversation', async ({ app, capture, context, page }) => {
   await context.setOffline(true);
   await sendText(app, 'These are from the top of the slope.');
   await capture('chat-offline');
+  await app.press(app.t('chat.media.photo', { number: 1, total: 2 }));
+  await capture('chat-photo-offline');
+  await app.press(app.t('common.close'));
 
   await app.press(app.t('chat.delete.action'));
   await capture('chat-delete');
@@ -54,9 +57,14 @@ test('conversation', async ({ app, capture, context, page }) => {
 
   await sendText(app, 'Long text. '.repeat(183));
   await capture('chat-text-limit');
+
+  await app.open('/profile');
+  await app.press(app.t('profile.signOut.action'));
+  await page.getByText(app.t('profile.signOut.discard')).waitFor();
+  await capture('profile-sign-out-unsent');
 });
 
-test('first message', async ({ app, capture }) => {
+test('first message', async ({ app, capture, page }) => {
   await app.signIn();
   await app.stallRequests('/conversations');
   await app.open('/conversation');
@@ -65,6 +73,12 @@ test('first message', async ({ app, capture }) => {
   await app.mockResponse('/conversations', EMPTY_PAGE);
   await app.open('/conversation');
   await capture('chat-empty');
+
+  // Headless Chromium refuses a prompt for a permission that was not granted beforehand.
+  await app.press(app.t('chat.composer.camera'));
+  await app.press(app.t('media.permission.continue'));
+  await page.getByText(app.t('media.denied.camera')).waitFor();
+  await capture('chat-camera-denied');
 });
 
 test('general contact', async ({ app, capture }) => {
@@ -127,7 +141,7 @@ test('other roles', async ({ app, capture, page }) => {
   await app.signIn('rui@example.com');
   await app.open('/conversation');
   await capture('chat-representative-without-thread');
-  await app.press(app.t('chat.inboxOnly.action'));
+  await app.press(app.t('representative.ownAccount.action'));
   await app.press(/Manuel Guerreiro/);
   await page.getByText('O adubo para o trigo').waitFor();
   await capture('chat-representative');

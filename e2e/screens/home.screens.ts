@@ -1,3 +1,4 @@
+import { registerAccount } from '../support/accounts';
 import { test } from '../support/fixtures';
 
 test('home and more', async ({ app, capture, page }) => {
@@ -31,10 +32,28 @@ test('home of a guest', async ({ app, capture, page }) => {
   await capture('home-guest');
 });
 
-test('home of a representative', async ({ app, capture }) => {
+test('home of a representative', async ({ app, capture, page }) => {
   await app.signIn('rui@example.com');
   await app.open();
+  await page.getByText(app.t('home.pick.action')).waitFor();
   await capture('home-representative');
+});
+
+test('home with one favourite', async ({ app, capture, page }) => {
+  const location = { lat: 38.02, lon: -7.86, regionId: 'pt-alentejo', isLocationManual: true };
+  await app.signIn(await registerAccount(app, { ...location, favouriteCropIds: ['olive'] }));
+  await app.open();
+  await page.getByText(app.t('home.add.product')).scrollIntoViewIfNeeded();
+  await capture('home-one-favourite');
+});
+
+test('home with an empty catalogue', async ({ app, capture, page }) => {
+  await app.browseAsGuest({ regionId: null });
+  for (const path of ['/regions', '/crops', '/products']) await app.mockResponse(path, []);
+  await app.mockResponse('/news', { items: [], nextCursor: null });
+  await app.open();
+  await page.getByText(app.t('home.empty.title')).waitFor();
+  await capture('home-empty');
 });
 
 test('home while loading', async ({ app, capture }) => {

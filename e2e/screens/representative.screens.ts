@@ -14,7 +14,6 @@ test('a grower with a representative', async ({ app, capture, page }) => {
   await app.signIn();
   await app.open('/more');
   await expect(page.getByText('Rui Carvalho')).toBeVisible();
-  await capture('representative-card');
   await app.press('Rui Carvalho');
   await capture('representative');
   await page.getByText(app.t('representative.visits.status.done')).scrollIntoViewIfNeeded();
@@ -90,7 +89,6 @@ test('a grower with nothing loaded', async ({ app, capture }) => {
 test('the inbox', async ({ app, capture, page }) => {
   await app.signIn('rui@example.com');
   await app.open();
-  await capture('representative-inbox-card');
   await app.press(app.t('representative.inbox.title'));
   await capture('representative-inbox');
   await app.press(app.t('representative.visits.title'), 'tab');

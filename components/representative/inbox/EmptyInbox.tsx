@@ -20,7 +20,7 @@ export function EmptyInbox({
   return (
     <ScrollBody className="" onRefresh={onRefresh}>
       <EmptyState
-        art={view === 'visits' ? 'tractor' : 'identifierLeaf'}
+        art={view === 'visits' ? 'tractor' : 'messages'}
         title={t(`representative.inbox.empty.${view}.title`)}
         message={t(`representative.inbox.empty.${view}.message`)}
       >

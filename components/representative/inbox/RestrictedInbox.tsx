@@ -17,7 +17,7 @@ export function RestrictedInbox(): ReactElement {
   return (
     <ScrollBody className="">
       <EmptyState
-        art="tractor"
+        art="messages"
         title={t('representative.inbox.restricted.title')}
         message={t('representative.inbox.restricted.message')}
       >

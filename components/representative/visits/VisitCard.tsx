@@ -42,7 +42,7 @@ export function VisitCard({ visit, title, subtitle, children }: VisitCardProps):
         <DateTile date={date} hue={style.hue} />
         <View className="flex-1 gap-0.5">
           <Tag label={t(`representative.visits.status.${visit.status}`)} {...style} />
-          <Text variant="label" className="mt-0.5">
+          <Text variant="label" numberOfLines={2} className="mt-0.5">
             {title}
           </Text>
           {subtitle ? (

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { getVisitDateRange } from '@/domain/visitDates';
 
-import { Text } from '../../common/Text';
+import { Field } from '../../common/Field';
 
 import { DatePicker } from './DatePicker';
 import type { DatePickerProps } from './DateValue';
@@ -16,15 +16,9 @@ type VisitDateFieldProps = Pick<DatePickerProps, 'label' | 'value' | 'onChange'>
 export function VisitDateField({ error, ...pickerProps }: VisitDateFieldProps): ReactElement {
   return (
     <View className="gap-1.5">
-      <Text variant="caption" weight="bold" color="secondary">
-        {pickerProps.label}
-      </Text>
-      <DatePicker {...pickerProps} {...getVisitDateRange()} hasError={error !== undefined} />
-      {error ? (
-        <Text role="alert" variant="caption" color="error" className="px-1">
-          {error}
-        </Text>
-      ) : null}
+      <Field label={pickerProps.label} error={error}>
+        <DatePicker {...pickerProps} {...getVisitDateRange()} hasError={error !== undefined} />
+      </Field>
       <DayStrip value={pickerProps.value} onChange={pickerProps.onChange} />
     </View>
   );

@@ -1,7 +1,12 @@
 import { buildRecommendationRow } from '@/test/factories/catalogue';
 import { buildRowsOfProduct } from '@/test/factories/plan';
 
-import { buildPlanRows, calculateRowTotal, calculateSupply } from './fieldPlan';
+import {
+  buildPlanRows,
+  calculateRowTotal,
+  calculateSupply,
+  splitConditionalRows,
+} from './fieldPlan';
 import { PRIMARY_NUTRIENTS } from './nutrients';
 
 const UAN = { name: 'UAN 32', composition: [{ nutrient: 'N', percent: 32 }] };
@@ -75,4 +80,13 @@ test('a row whose product is not in the cached list has an unknown supply', () =
   expect(calculateSupply(rows, 'N').omissions).toEqual([
     { productName: 'nitro-46', missingInput: 'composition' },
   ]);
+});
+
+test('a conditional row is totalled apart from the regular rows', () => {
+  const rows = buildRowsOfProduct(UAN, { id: 1 }, { id: 2, isConditional: true });
+
+  expect(splitConditionalRows(rows)).toEqual({
+    regularRows: [rows[0]],
+    conditionalRows: [rows[1]],
+  });
 });

@@ -4,12 +4,7 @@ import { getElementSymbol, PRIMARY_NUTRIENTS } from './nutrients';
 import { formatGrade, getNutrientPercent } from './productGrade';
 import { normalizeText, sortByText } from './textSearch';
 
-export const APPLICATION_METHODS: readonly ApplicationMethod[] = [
-  'soil',
-  'foliar',
-  'fertigation',
-  'seed',
-];
+const APPLICATION_METHODS: readonly ApplicationMethod[] = ['soil', 'foliar', 'fertigation', 'seed'];
 
 /** A term of up to this length may be a chemical symbol: `P` must not find potassium. */
 const MAX_SYMBOL_LENGTH = 2;

@@ -3,7 +3,7 @@ import moment from 'moment';
 import type { WeatherDayResponse, WeatherResponse } from '@/store/api/generated/publicApi';
 
 export const PAST_DAY_COUNT = 5;
-export const FORECAST_DAY_COUNT = 7;
+const FORECAST_DAY_COUNT = 7;
 
 const DATE_FORMAT = 'YYYY-MM-DD';
 const COMPASS_POINTS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'] as const;

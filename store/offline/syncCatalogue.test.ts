@@ -203,3 +203,15 @@ test("a captive portal's page is a connection failure, and the cached list stays
   const { data, error } = publicApi.endpoints.listCrops.select()(store.getState());
   expect([data, getErrorCode(error)]).toEqual([environment.catalogue.crops, 'network_error']);
 });
+
+test('the rates of a region that was visited earlier are refreshed', async () => {
+  const { initiate, select } = publicApi.endpoints.listRecommendations;
+  const args = { regionId: 'pt-alentejo' };
+  const store = await openTestStore(environment);
+  await store.dispatch(initiate(args, { subscribe: false }));
+  environment.catalogue.recommendations = [];
+
+  await store.dispatchAndFlush(refreshRequested());
+
+  expect(select(args)(store.getState()).data).toEqual([]);
+});

@@ -3,15 +3,17 @@ import { planOfflineFiles, type OfflineFilePlan } from '@/domain/offlineFiles';
 import { publicApi } from '../api/generated/publicApi';
 import { selectFavouriteCropIds, selectFavouriteProductIds } from '../favourites/selectors';
 import { selectLocation } from '../location/locationSlice';
+import { selectIsOnline, selectIsUnmetered } from '../network/networkSlice';
 import type { AppThunk, RootState } from '../types';
 
 import { forEachConcurrently } from './forEachConcurrently';
 import { catalogueRefreshed, syncFinished, syncProgressed, type SyncOutcome } from './offlineSlice';
 import { refreshCatalogue } from './refreshCatalogue';
 
-function selectAllowedUrls({ offline, network }: RootState, plan: OfflineFilePlan): string[] {
-  if (offline.filePolicy === 'cleared') return [];
-  const allowsFullImages = network.isUnmetered || offline.filePolicy === 'requested';
+function selectAllowedUrls(state: RootState, plan: OfflineFilePlan): string[] {
+  const { filePolicy } = state.offline;
+  if (filePolicy === 'cleared') return [];
+  const allowsFullImages = selectIsUnmetered(state) || filePolicy === 'requested';
   return allowsFullImages ? [...plan.essentialUrls, ...plan.fullImageUrls] : plan.essentialUrls;
 }
 
@@ -31,7 +33,7 @@ function downloadFiles(plan: OfflineFilePlan, signal: AbortSignal): AppThunk<Pro
     let completedCount = 0;
 
     await forEachConcurrently(missingUrls, async (url) => {
-      if (signal.aborted || !getState().network.isOnline) return;
+      if (signal.aborted || !selectIsOnline(getState())) return;
       await Promise.allSettled([fileCache.download(url)]);
       completedCount += 1;
       if (!signal.aborted)

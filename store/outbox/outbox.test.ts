@@ -12,7 +12,7 @@ import { selectIsSessionExpired, sessionStarted } from '../session/sessionSlice'
 import { attachMedia, queueDraft } from './drafts';
 import { MAX_RETRY_DELAY_MS } from './outboxListeners';
 import { draftTextChanged, messageDeleted, messageRetried } from './outboxSlice';
-import { selectOutboxMessages, selectUploadFraction } from './selectors';
+import { selectDraft, selectOutboxMessages, selectUploadFraction } from './selectors';
 import { UPLOAD_STALL_TIMEOUT_MS } from './uploads';
 
 const DESTINATION = {
@@ -233,4 +233,13 @@ test('a failed write of the outbox is reported until it succeeds', async () => {
   await advanceTime(60_000);
 
   expect(selectHasSliceWriteFailed(store.getState())).toBe(false);
+});
+
+test('a message over the text limit is not queued, and stays in the draft', async () => {
+  const text = 'a'.repeat(2001);
+
+  await writeMessage(text);
+
+  expect(getDelivered()).toEqual([]);
+  expect(selectDraft(store.getState(), DESTINATION.threadKey).text).toBe(text);
 });

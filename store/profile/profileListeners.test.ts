@@ -9,7 +9,7 @@ import { favouriteChanged } from '../favourites/favouritesSlice';
 import { selectFavouriteCropIds } from '../favourites/selectors';
 import { locationSaved, selectLocation } from '../location/locationSlice';
 import { languageChosen } from '../preferences/preferencesSlice';
-import { selectIsSessionExpired } from '../session/sessionSlice';
+import { selectIsSessionExpired, sessionStarted } from '../session/sessionSlice';
 import * as sessionThunks from '../session/sessionThunks';
 
 const addFavouriteCrop = (id: string) => favouriteChanged({ kind: 'crop', id, isFavourite: true });
@@ -60,6 +60,18 @@ describe('session', () => {
     await launchApp();
 
     expect(selectIsSessionExpired(store.getState())).toBe(expected);
+  });
+
+  test('a renewal that is answered after a password change does not restore its token', async () => {
+    const user = signIn(environment);
+    environment.server.addRoute('POST /auth/renew', () => ({ access_token: 'revoked', user }));
+    environment.server.delayRoute('POST /auth/renew', 1000);
+    await launchApp();
+
+    store.dispatch(sessionStarted({ user, token: 'issued-with-the-new-password' }));
+    await jest.advanceTimersByTimeAsync(1000);
+
+    expect(environment.services.tokenStorage.token).toBe('issued-with-the-new-password');
   });
 
   test('signing out clears the push token on the server', async () => {
@@ -176,6 +188,18 @@ describe('location refresh', () => {
     await launchApp();
 
     expect(selectLocation(store.getState())?.placeName).toBe('Beja');
+  });
+
+  test('leaves a location that the user picked while the position was being resolved', async () => {
+    signIn(environment, { isLocationManual: false });
+    environment.services.geolocation.moveTo(FUNCHAL);
+    environment.server.delayRoute('POST /regions/resolve', 1000);
+    await launchApp();
+
+    store.dispatch(locationSaved(MADEIRA));
+    await jest.advanceTimersByTimeAsync(2000);
+
+    expect(selectLocation(store.getState())).toEqual(MADEIRA);
   });
 
   test('finds a region that was published later', async () => {

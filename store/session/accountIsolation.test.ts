@@ -8,6 +8,7 @@ import { PASSWORD } from '@/test/server/accountRoutes';
 import { sessionExpired, signedOut } from '../actions';
 import { accountApi } from '../api/generated/accountApi';
 import { favouriteChanged } from '../favourites/favouritesSlice';
+import { fieldChanged, selectField } from '../fields/fieldsSlice';
 import { attachMedia, queueDraft } from '../outbox/drafts';
 import { draftTextChanged } from '../outbox/outboxSlice';
 
@@ -103,6 +104,14 @@ describe('another account that signs in after the session expired', () => {
 
     expect(getStateText()).not.toContain(PRIVATE_TEXT);
     expect(environment.chat.messages).toEqual([]);
+  });
+
+  test('does not get the field areas', async () => {
+    store.dispatch(fieldChanged({ cropId: 'olive', areaHa: 12 }));
+
+    await signInAsSecondUser();
+
+    expect(selectField(store.getState(), 'olive')).toEqual({});
   });
 
   test('does not get the unsaved favourites', async () => {

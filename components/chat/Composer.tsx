@@ -4,6 +4,8 @@ import { ActivityIndicator, TextInput, View } from 'react-native';
 
 import { countCharacters, MAX_PHOTO_COUNT, MAX_TEXT_LENGTH } from '@/domain/messageLimits';
 import { useFormat } from '@/i18n/useFormat';
+import { selectHasSliceWriteFailed } from '@/store/cache/cacheStatusSlice';
+import { useAppSelector } from '@/store/hooks';
 import type { Destination } from '@/store/outbox/types';
 import { colors } from '@/theme';
 
@@ -31,6 +33,7 @@ export function Composer({ senderId, destination }: ComposerProps): ReactElement
   const { formatNumber } = useFormat();
   const getErrorMessage = useChatErrorMessage();
   const draft = useDraft(senderId, destination);
+  const hasWriteFailed = useAppSelector(selectHasSliceWriteFailed);
   const capture = useMediaCapture({
     onPicked: draft.attachFiles,
     allowsVideo: true,
@@ -47,6 +50,7 @@ export function Composer({ senderId, destination }: ComposerProps): ReactElement
 
   return (
     <>
+      {hasWriteFailed && <Notice tone="warning" message={t('offline.outboxNotSaved')} />}
       <MediaFailureNotice failure={capture.failure} />
       {draft.errorCode && <Notice tone="error" message={getErrorMessage(draft.errorCode)} />}
       {draft.attachments.length > 0 && (

@@ -39,3 +39,15 @@ test('check 9: a 90 s video is rejected with the limit, and the draft is kept', 
   expect(screen.queryByRole('button', { name: 'Remove video' })).not.toBeOnTheScreen();
   expect(await findComposer()).toHaveDisplayValue('The whole row');
 });
+
+test('a message that cannot be stored on a full phone gets a warning', async () => {
+  const environment = createEnvironment();
+  signIn(environment);
+  await renderApp(environment, 'conversation');
+  await setOnline(environment, false);
+  environment.services.storage.isFull = true;
+
+  await sendText('What is this?');
+
+  expect(await screen.findByText(/This phone is out of space/)).toBeOnTheScreen();
+});

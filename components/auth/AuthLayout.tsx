@@ -2,6 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { usePageTitle } from '@/navigation/usePageTitle';
+
 import { BackButton } from '../common/BackButton';
 import { ScrollBody } from '../common/ScrollBody';
 import { Text } from '../common/Text';
@@ -19,6 +21,7 @@ interface AuthLayoutProps {
 
 export function AuthLayout({ title, message, isLong, children }: AuthLayoutProps): ReactElement {
   const insets = useSafeAreaInsets();
+  usePageTitle(title);
   const isNarrow = useIsNarrow();
   return (
     <View className="flex-1 bg-white">

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '@/navigation/routes';
+import { usePageTitle } from '@/navigation/usePageTitle';
 import { getErrorCode } from '@/store/api/errors';
 import { useGetConversationQuery, type UserResponse } from '@/store/api/generated/accountApi';
 import { selectLastConversationId } from '@/store/chat/chatSlice';
@@ -83,6 +84,7 @@ function ExistingConversation({
 export function ConversationScreen({ route }: ScreenProps<'Conversation'>): ReactElement {
   const user = useAppSelector(selectUser);
   const conversationId = route.params?.conversationId;
+  usePageTitle(t('chat.title'));
 
   function renderContent(): ReactElement {
     if (user && conversationId)

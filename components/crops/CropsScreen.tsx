@@ -16,9 +16,9 @@ import { useBottomPadding } from '../common/useBottomPadding';
 import { usePullToRefresh } from '../common/usePullToRefresh';
 
 import { CropTile } from './CropTile';
+import { useCropColumnCount } from './useCropColumnCount';
 import { useCropSearch } from './useCropSearch';
 
-const COLUMN_COUNT = 3;
 const TILE_MARGIN = 5;
 
 export function CropsScreen(): ReactElement {
@@ -28,24 +28,22 @@ export function CropsScreen(): ReactElement {
   const search = useSearchQuery();
   const pullToRefresh = usePullToRefresh(query.refetch);
   const paddingBottom = useBottomPadding();
+  const columnCount = useCropColumnCount();
 
   const matches = useCropSearch(search.query);
 
   return (
-    <Screen>
+    <Screen hasGrid>
       <TabHeader title={t('crops.title')} />
       <View className="px-gutter pb-2">
         <SearchField label={t('crops.search')} search={search} />
       </View>
-      <QueryView
-        query={query}
-        skeleton={{ columnCount: COLUMN_COUNT, rowCount: 4, rowHeight: 104 }}
-      >
+      <QueryView query={query} skeleton={{ columnCount, rowCount: 4, rowHeight: 104 }}>
         {(crops) => (
           <FlashList
             {...pullToRefresh}
             data={matches}
-            numColumns={COLUMN_COUNT}
+            numColumns={columnCount}
             keyExtractor={({ id }) => id}
             keyboardShouldPersistTaps="handled"
             keyboardDismissMode="on-drag"

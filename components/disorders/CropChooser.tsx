@@ -8,6 +8,7 @@ import { useAppSelector } from '@/store/hooks';
 
 import { SearchField, useSearchQuery } from '../common/SearchField';
 import { Text } from '../common/Text';
+import { getColumnWidth } from '../common/useColumnCount';
 import { CropTile } from '../crops/CropTile';
 import { useCropSearch } from '../crops/useCropSearch';
 
@@ -15,11 +16,16 @@ import { FieldLabel } from './FieldLabel';
 
 interface CropChooserProps {
   selectedCropId?: string;
+  columnCount?: number;
   onChoose: (cropId: string) => void;
 }
 
 /** A searchable crop grid with the favourites first. It does not scroll. */
-export function CropChooser({ selectedCropId, onChoose }: CropChooserProps): ReactElement {
+export function CropChooser({
+  selectedCropId,
+  columnCount = 3,
+  onChoose,
+}: CropChooserProps): ReactElement {
   const { t } = useTranslation();
   const search = useSearchQuery();
   const favouriteIds = useAppSelector(selectFavouriteCropIds);
@@ -33,7 +39,7 @@ export function CropChooser({ selectedCropId, onChoose }: CropChooserProps): Rea
         {title ? <FieldLabel text={title} /> : null}
         <View className="-mx-1 flex-row flex-wrap">
           {group.map((crop) => (
-            <View key={crop.id} className="w-1/3 p-1">
+            <View key={crop.id} className="p-1" style={{ width: getColumnWidth(columnCount) }}>
               <CropTile
                 crop={crop}
                 isSelected={crop.id === selectedCropId || undefined}

@@ -11,6 +11,7 @@ import { ScrollBody } from '../common/ScrollBody';
 import { Section } from '../common/Section';
 import { Text } from '../common/Text';
 import { useIsNarrow } from '../common/useIsNarrow';
+import { useCropColumnCount } from '../crops/useCropColumnCount';
 import { AskRepresentativeButton } from '../representative/AskRepresentativeButton';
 
 import { CropChooser } from './CropChooser';
@@ -30,6 +31,7 @@ export function IdentifierIntro({
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const isNarrow = useIsNarrow();
+  const columnCount = useCropColumnCount();
 
   if (crops.length === 0) {
     return (
@@ -56,7 +58,7 @@ export function IdentifierIntro({
         <Art name="identifierLeaf" size={isNarrow ? 76 : 108} />
       </View>
       <Section title={t('disorders.crops.choose')}>
-        <CropChooser onChoose={onChoose} />
+        <CropChooser columnCount={columnCount} onChoose={onChoose} />
       </Section>
     </ScrollBody>
   );

@@ -41,7 +41,7 @@ export function IdentifyScreen({
   }, [linkedCropId, dispatch, navigation]);
 
   return (
-    <Screen>
+    <Screen hasGrid>
       <TabHeader
         title={t('common.tabs.identify')}
         action={crop && <CropSwitcher crop={crop} onChoose={chooseCrop} />}

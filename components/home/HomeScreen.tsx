@@ -18,6 +18,7 @@ import { QueryView } from '../common/QueryView';
 import { RetryBanner } from '../common/RetryBanner';
 import { Screen } from '../common/Screen';
 import { ScrollBody } from '../common/ScrollBody';
+import { useIsWide } from '../common/useIsWide';
 import { useCurrentRegion } from '../location/useCurrentRegion';
 import { LatestNews } from '../news/LatestNews';
 import { InboxCard } from '../representative/InboxCard';
@@ -32,6 +33,7 @@ export function HomeScreen(): ReactElement {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const { needsNewRegion } = useCurrentRegion();
+  const isWide = useIsWide();
   const catalogue = combineQueries({
     crops: useListCropsQuery(),
     products: useListProductsQuery(),
@@ -45,40 +47,42 @@ export function HomeScreen(): ReactElement {
   }
 
   return (
-    <Screen>
+    <Screen hasGrid>
       <HomeHeader />
       <SessionExpiredBanner />
       {hasContent && catalogue.error !== undefined && (
         <RetryBanner error={catalogue.error} onRetry={refresh} />
       )}
-      <ScrollBody className="gap-2 pt-2" onRefresh={refresh}>
-        <View className="gap-3 px-gutter">
-          {needsNewRegion && (
-            <Notice
-              tone="warning"
-              icon="location-outline"
-              message={t('location.regionMissing')}
-              action={{
-                label: t('home.changeLocation'),
-                onPress: () => navigation.navigate('LocationSetup'),
-              }}
-            />
-          )}
-          <InboxCard />
-          <UnreadReplyNotice />
-          <WeatherStrip />
+      <ScrollBody className={isWide ? 'flex-row pt-2' : 'gap-2 pt-2'} onRefresh={refresh}>
+        <View className={isWide ? 'flex-1 gap-3' : 'gap-2'}>
+          <View className="gap-3 px-gutter">
+            {needsNewRegion && (
+              <Notice
+                tone="warning"
+                icon="location-outline"
+                message={t('location.regionMissing')}
+                action={{
+                  label: t('home.changeLocation'),
+                  onPress: () => navigation.navigate('LocationSetup'),
+                }}
+              />
+            )}
+            <InboxCard />
+            <UnreadReplyNotice />
+            <WeatherStrip />
+          </View>
+          {/* The banner stays above the weather, so a cached catalogue passes no error on. */}
+          <QueryView
+            query={{
+              ...catalogue,
+              error: hasContent ? undefined : catalogue.error,
+              refetch: refresh,
+            }}
+            skeleton={{ rowCount: 1, columnCount: 3, rowHeight: 140 }}
+          >
+            {(content) => <CatalogueSections {...content} onRefresh={refresh} />}
+          </QueryView>
         </View>
-        {/* The banner stays above the weather, so a cached catalogue passes no error on. */}
-        <QueryView
-          query={{
-            ...catalogue,
-            error: hasContent ? undefined : catalogue.error,
-            refetch: refresh,
-          }}
-          skeleton={{ rowCount: 1, columnCount: 3, rowHeight: 140 }}
-        >
-          {(content) => <CatalogueSections {...content} onRefresh={refresh} />}
-        </QueryView>
         <LatestNews />
       </ScrollBody>
     </Screen>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { ScreenProps } from '@/navigation/routes';
+import { usePageTitle } from '@/navigation/usePageTitle';
 import { resolveUrl } from '@/services/apiConnection';
 import { useServices } from '@/services/ServicesContext';
 import { useAppSelector } from '@/store/hooks';
@@ -34,6 +35,7 @@ export function VideoScreen({ route }: ScreenProps<'Video'>): ReactElement {
   const isExternal = /^https?:/.test(uri) && !uri.startsWith(`${api.origin}/`);
   // A failure while offline ends when the connection returns.
   const hasFailed = failure !== null && (failure.wasOnline || !isOnline);
+  usePageTitle(title);
 
   if (!uri || hasFailed) {
     return (

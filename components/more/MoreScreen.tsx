@@ -45,7 +45,7 @@ export function MoreScreen(): ReactElement {
   const user = useAppSelector(selectUser);
 
   return (
-    <Screen>
+    <Screen hasGrid>
       <TabHeader title={t('common.tabs.more')} />
       <ScrollBody className="gap-3 px-gutter pt-1">
         <RepresentativeCard />

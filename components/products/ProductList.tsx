@@ -10,11 +10,14 @@ import { CatalogueEmptyState } from '../common/CatalogueEmptyState';
 import type { SearchQuery } from '../common/SearchField';
 import { Text } from '../common/Text';
 import { useBottomPadding } from '../common/useBottomPadding';
+import { useColumnCount } from '../common/useColumnCount';
 import { usePullToRefresh } from '../common/usePullToRefresh';
 import { useNutrientLabels } from '../nutrients/useNutrientLabels';
 
 import { MethodFilter } from './MethodFilter';
 import { ProductRow } from './ProductRow';
+
+const MIN_COLUMN_WIDTH = 350;
 
 type ListItem = ProductGroup | ProductResponse;
 
@@ -56,6 +59,7 @@ export function ProductList({ products, search, onRefresh }: ProductListProps): 
   const [chosenMethod, setChosenMethod] = useState<ApplicationMethod>();
   const pullToRefresh = usePullToRefresh(onRefresh);
   const paddingBottom = useBottomPadding();
+  const columnCount = useColumnCount(MIN_COLUMN_WIDTH, 1);
 
   const searchProducts = useMemo(() => createProductSearch(products, getName), [products, getName]);
   const groups = useMemo(() => searchProducts(search.query), [searchProducts, search.query]);
@@ -85,6 +89,10 @@ export function ProductList({ products, search, onRefresh }: ProductListProps): 
       ref={listRef}
       data={items}
       renderItem={renderItem}
+      numColumns={columnCount}
+      overrideItemLayout={(layout, item) => {
+        layout.span = isGroup(item) ? columnCount : 1;
+      }}
       keyExtractor={(item) => (isGroup(item) ? `group:${item.method}` : item.id)}
       getItemType={(item) => (isGroup(item) ? 'group' : 'product')}
       keyboardShouldPersistTaps="handled"

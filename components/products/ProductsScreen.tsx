@@ -16,7 +16,7 @@ export function ProductsScreen(): ReactElement {
   const query = useListProductsQuery();
   const search = useSearchQuery();
   return (
-    <Screen>
+    <Screen hasGrid>
       <TabHeader title={t('products.title')} />
       <View className="px-gutter pb-2">
         <SearchField label={t('products.search')} search={search} />

@@ -33,7 +33,10 @@ export function Overlay({
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
         <View
           className={`flex-1 items-center ${alignment === 'center' ? 'justify-center px-gutter' : 'justify-end'}`}
-          style={{ paddingTop: insets.top + 16 }}
+          style={{
+            paddingTop: insets.top + 16,
+            paddingBottom: alignment === 'center' ? insets.bottom : 0,
+          }}
         >
           <Pressable
             aria-hidden

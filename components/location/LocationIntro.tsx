@@ -1,5 +1,4 @@
 import { useIsFocused } from '@react-navigation/native';
-import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
@@ -10,6 +9,7 @@ import { BackButton } from '../common/BackButton';
 import { Button } from '../common/Button';
 import { Icon } from '../common/Icon';
 import { Screen } from '../common/Screen';
+import { LightStatusBar } from '../common/StatusBarProvider';
 import { Text } from '../common/Text';
 import { useIsNarrow } from '../common/useIsNarrow';
 
@@ -41,7 +41,7 @@ export function LocationIntro({
 
   return (
     <Screen background="inverse">
-      {isFocused && <StatusBar style="light" />}
+      {isFocused && <LightStatusBar />}
       <View className="w-full max-w-form flex-1 self-center">
         <ScrollView tabIndex={0} contentContainerClassName="grow justify-center gap-2.5 p-gutter">
           <View className="mb-3 items-center gap-2">

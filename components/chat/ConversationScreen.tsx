@@ -82,6 +82,7 @@ function ExistingConversation({
 }
 
 export function ConversationScreen({ route }: ScreenProps<'Conversation'>): ReactElement {
+  const { t } = useTranslation();
   const user = useAppSelector(selectUser);
   const conversationId = route.params?.conversationId;
   usePageTitle(t('chat.title'));

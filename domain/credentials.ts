@@ -1,4 +1,5 @@
 /** The server's rules for account fields, checked first so that the form can name the cause. */
+import { countCodePoints } from './codePoints';
 
 export const MAX_NAME_LENGTH = 100;
 export const MAX_PASSWORD_LENGTH = 128;
@@ -8,14 +9,9 @@ const RESET_CODE_LENGTH = 6;
 
 export const PASSWORD_RULES = ['hasMinLength', 'hasLetter', 'hasDigit'] as const;
 
-/** Counts code points, as the server does. */
-export function countCharacters(text: string): number {
-  return [...text].length;
-}
-
 export function checkPassword(password: string): Record<(typeof PASSWORD_RULES)[number], boolean> {
   return {
-    hasMinLength: countCharacters(password) >= MIN_PASSWORD_LENGTH,
+    hasMinLength: countCodePoints(password) >= MIN_PASSWORD_LENGTH,
     hasLetter: /\p{L}/u.test(password),
     hasDigit: /[0-9]/.test(password),
   };

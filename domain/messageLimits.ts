@@ -1,6 +1,8 @@
 /** What one message may hold. The server enforces the same limits under the same error codes. */
 import type { MediaType } from '@/store/api/generated/accountApi';
 
+import { countCodePoints } from './codePoints';
+
 export const MAX_TEXT_LENGTH = 2000;
 export const MAX_PHOTO_COUNT = 5;
 export const MAX_VIDEO_DURATION_SECONDS = 60;
@@ -16,9 +18,9 @@ export interface MediaProperties {
 export type MediaViolation =
   'too_many_photos' | 'video_not_alone' | 'video_too_long' | 'file_too_large';
 
-/** Counts Unicode code points, as the server does; `length` would count most emoji twice. */
+/** Surrounding white space is not sent, so it does not count. */
 export function countCharacters(text: string): number {
-  return [...text.trim()].length;
+  return countCodePoints(text.trim());
 }
 
 export function findTextViolation(

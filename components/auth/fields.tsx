@@ -4,8 +4,8 @@ import { useWatch, type Control, type FieldPathByValue, type FieldValues } from 
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { countCodePoints } from '@/domain/codePoints';
 import {
-  countCharacters,
   isEmailAddress,
   isStrongPassword,
   MAX_NAME_LENGTH,
@@ -36,7 +36,7 @@ export function buildNextKeyProps(focusNextField: () => void): Partial<TextField
 
 function useMaxLengthRule(max: number): (text: string) => true | string {
   const { t } = useTranslation();
-  return (text) => countCharacters(text) <= max || t('auth.errors.tooLong', { max });
+  return (text) => countCodePoints(text) <= max || t('auth.errors.tooLong', { max });
 }
 
 export function NameField<Values extends FieldValues>(

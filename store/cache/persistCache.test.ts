@@ -1,8 +1,8 @@
+import { signIn } from '@/test/accounts';
 import { createEnvironment } from '@/test/environment';
 import { buildProduct } from '@/test/factories/catalogue';
 import { buildNewsItem } from '@/test/factories/news';
 import { flushPendingWork, openTestStore } from '@/test/openTestStore';
-import { signIn } from '@/test/accounts';
 import { PAGE_SIZE } from '@/test/server/newsRoutes';
 
 import { refreshRequested, signedOut } from '../actions';

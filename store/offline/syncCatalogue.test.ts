@@ -1,7 +1,7 @@
+import { signIn } from '@/test/accounts';
 import { createEnvironment } from '@/test/environment';
 import { buildDisorder, buildDisorderImage } from '@/test/factories/catalogue';
 import { flushPendingWork, openTestStore } from '@/test/openTestStore';
-import { signIn } from '@/test/accounts';
 
 import { appForegrounded, refreshRequested } from '../actions';
 import { getErrorCode } from '../api/errors';

@@ -1,7 +1,7 @@
 /** Exactly one copy arrives, in order and with its media, whatever interrupts the delivery. */
 
-import { createEnvironment, type Environment } from '@/test/environment';
 import { signIn } from '@/test/accounts';
+import { createEnvironment, type Environment } from '@/test/environment';
 import { openTestStore, type TestStore } from '@/test/openTestStore';
 import { getToken } from '@/test/server/accountRoutes';
 

@@ -1,7 +1,7 @@
+import { browseAsGuest, signIn } from '@/test/accounts';
 import { createEnvironment, type Environment } from '@/test/environment';
 import { buildUser } from '@/test/factories/account';
 import { flushPendingWork, openTestStore, type TestStore } from '@/test/openTestStore';
-import { browseAsGuest, signIn } from '@/test/accounts';
 import { PASSWORD } from '@/test/server/accountRoutes';
 import { BEJA, FUNCHAL, PARIS } from '@/test/server/locationRoutes';
 

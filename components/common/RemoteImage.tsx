@@ -56,6 +56,8 @@ export function RemoteImage({
     <View className={`items-center justify-center overflow-hidden ${className}`} style={style}>
       {uri ? (
         <Image
+          // A browser reports no second error for a placeholder that becomes the source.
+          key={failures.length}
           {...imageProps}
           source={source}
           placeholder={thumbUri ? thumbSource : undefined}

@@ -98,6 +98,15 @@ test('compare', async ({ app, page, capture }) => {
   await expect(page.getByText(t('media.denied.camera'))).toBeHidden();
 });
 
+test('images that cannot load', async ({ app, page, capture }) => {
+  await app.browseAsGuest();
+  await page.route('**/files/*', (route) => route.abort());
+  await app.open(MAGNESIUM_PATH);
+  await expect(page.getByText(app.t('disorders.detail.correctiveProduct'))).toBeVisible();
+  await expect(page.getByTestId('disorder-image-0').locator('img')).toHaveCount(0);
+  await capture('disorders-detail-no-images');
+});
+
 test('required fields only', async ({ app, capture }) => {
   await app.browseAsGuest();
   await app.mockResponse('/disorders', [

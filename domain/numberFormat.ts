@@ -1,7 +1,7 @@
 import type { Language } from './language';
 
-/** In the app's typeface U+00A0 is a thin space (0.18 em), and U+202F is too narrow to see. */
-const GROUP_SEPARATOR = '\u00a0';
+/** The non-breaking thin space, so that a number never wraps. */
+const GROUP_SEPARATOR = '\u202f';
 
 /** Rounds to `maxFractionDigits`, drops trailing zeros and uses the language's decimal sign. */
 export function formatNumber(value: number, language: Language, maxFractionDigits = 1): string {

@@ -207,7 +207,7 @@ test('the shared text has the region, date, units and totals', async () => {
   ]);
   await enterText(AREA, '2');
   await press('Share recommendation');
-  expect(services.sharing.sharedTexts[0]?.replaceAll('\u00a0', ' ').split('\n')).toEqual([
+  expect(services.sharing.sharedTexts[0]?.replace(/[\u00a0\u202f]/g, ' ').split('\n')).toEqual([
     'Terrafolia fertilisation recommendation',
     'Olive · Alentejo · 2 ha',
     'Updated 5 Jan 2027',

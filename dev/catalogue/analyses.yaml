@@ -3,8 +3,8 @@
 - kind: soil
   description:
     en: Measures pH, organic matter and available nutrients, so that you lime and fertilise only as much as the field needs. Repeat every three or four years.
-    es: Mide el pH, la materia orgánica y los nutrientes asimilables, para encalar y abonar solo lo que la parcela necesita. Repítalo cada tres o cuatro años.
-    pt: Mede o pH, a matéria orgânica e os nutrientes assimiláveis, para corrigir e adubar só o que a parcela precisa. Repita a cada três ou quatro anos.
+    es: Mide el pH, la materia orgánica y los nutrientes asimilables, para encalar y abonar solo lo que la parcela necesita. Repítelo cada tres o cuatro años.
+    pt: Mede o pH, a matéria orgânica e os nutrientes assimiláveis, para corrigir e adubar só o que a parcela exige. Repita a cada três ou quatro anos.
     fr: Mesure le pH, la matière organique et les éléments assimilables, pour chauler et fertiliser au plus juste. À renouveler tous les trois ou quatre ans.
   documents:
     method:
@@ -171,9 +171,9 @@
 - kind: water
   description:
     en: Checks irrigation water for salinity, sodium, boron and the risk of blocked drippers, and counts the nitrogen it already supplies.
-    es: Evalúa la salinidad, el sodio, el boro y el riesgo de obturar goteros del agua de riego, y cuantifica el nitrógeno que ya aporta.
-    pt: Avalia a salinidade, o sódio, o boro e o risco de entupir gotejadores da água de rega, e quantifica o azoto que ela já fornece.
-    fr: Évalue la salinité, le sodium, le bore et le risque de colmatage de l’eau d’irrigation, et chiffre l’azote qu’elle apporte déjà.
+    es: Evalúa en el agua de riego la salinidad, el sodio, el boro y el riesgo de obturar los goteros, y cuantifica el nitrógeno que ya aporta.
+    pt: Avalia na água de rega a salinidade, o sódio, o boro e o risco de entupir os gotejadores, e quantifica o azoto que ela já fornece.
+    fr: Évalue dans l’eau d’irrigation la salinité, le sodium, le bore et le risque de colmatage des goutteurs, et chiffre l’azote qu’elle apporte déjà.
   documents:
     method:
       - heading: Determinations

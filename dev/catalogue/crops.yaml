@@ -60,9 +60,9 @@
       extractionKgPerT: 2
       role:
         en: Sets vigour and feeds fermentation; excess favours rot.
-        es: Marca el vigor y nutre la fermentación; en exceso favorece la botritis.
+        es: Marca el vigor y nutre la fermentación; en exceso favorece la podredumbre.
         pt: Define o vigor e alimenta a fermentação; em excesso favorece a podridão.
-        fr: Règle la vigueur et nourrit la fermentation ; l’excès favorise le botrytis.
+        fr: Règle la vigueur et nourrit la fermentation ; l’excès favorise la pourriture.
     - nutrient: P2O5
       extractionKgPerT: 0.7
       role:
@@ -122,9 +122,9 @@
       extractionKgPerT: 13.8
       role:
         en: The main driver of yield, from 8 leaves to silking.
-        es: Principal motor del rendimiento, de 8 hojas a floración.
-        pt: Principal fator de produção, das 8 folhas à floração.
-        fr: Premier facteur de rendement, de 8 feuilles à la floraison.
+        es: Principal motor del rendimiento, de 8 hojas a floración femenina.
+        pt: Principal fator de produção, das 8 folhas à floração feminina.
+        fr: Premier facteur de rendement, de 8 feuilles à la floraison femelle.
     - nutrient: P2O5
       extractionKgPerT: 6.3
       role:

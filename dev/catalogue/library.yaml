@@ -7,7 +7,7 @@
   image: scenes/scene-4.webp
   title:
     en: Read a maize leaf
-    es: Aprenda a leer una hoja de maíz
+    es: Aprende a leer una hoja de maíz
     pt: Aprenda a ler uma folha de milho
     fr: Savoir lire une feuille de maïs
   panels:

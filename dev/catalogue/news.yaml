@@ -8,7 +8,7 @@
   isRecommendationAlert: true
   title:
     en: 'Olive: time the soil dressing with the rain'
-    es: 'Olivar: haga coincidir el abonado con la lluvia'
+    es: 'Olivar: haz coincidir el abonado con la lluvia'
     pt: 'Olival: acerte a adubação com a chuva'
     fr: 'Olivier : calez l’apport au sol sur la pluie'
   body:
@@ -17,9 +17,9 @@
 
       In Spain, nitrogen on rainfed olive must wait until February. Open the olive recommendation for your region’s rates.
     es: |-
-      En secano, el abono solo llega a la raíz con la lluvia. Espárzalo a finales de invierno, uno o dos días antes de una lluvia moderada, y espere si se prevén más de 20 mm.
+      En secano, el abono solo llega a la raíz con la lluvia. Espárcelo a finales de invierno, uno o dos días antes de una lluvia moderada, y espera si se prevén más de 20 mm.
 
-      En España, el nitrógeno en olivar de secano debe esperar a febrero. Consulte las dosis de su región en la recomendación del olivo.
+      En España, el nitrógeno en olivar de secano debe esperar a febrero. Consulta las dosis de tu región en la recomendación del olivo.
     pt: |-
       Em sequeiro, o adubo só chega às raízes com a chuva. Espalhe no fim do inverno, um ou dois dias antes de chuva moderada, e espere se estiverem previstos mais de 20 mm.
 
@@ -37,7 +37,7 @@
   isRecommendationAlert: true
   title:
     en: 'Wheat: add sulphur to the first top dressing'
-    es: 'Trigo: añada azufre a la primera cobertera'
+    es: 'Trigo: añade azufre a la primera cobertera'
     pt: 'Trigo: junte enxofre à primeira cobertura'
     fr: 'Blé : ajoutez du soufre au premier apport'
   body:
@@ -48,7 +48,7 @@
     es: |-
       La lluvia de invierno lava el sulfato de los suelos ligeros, igual que el nitrato. El primer síntoma son hojas nuevas pálidas.
 
-      Nitro Sulfa 26 aporta ambos en el ahijado, en una sola pasada. No abone sobre suelo helado o encharcado.
+      Nitro Sulfa 26 aporta ambos en el ahijado, en una sola pasada. No abones sobre suelo helado o encharcado.
     pt: |-
       A chuva de inverno lixivia o sulfato dos solos ligeiros, tal como o nitrato. O primeiro sinal são folhas novas pálidas.
 
@@ -76,7 +76,7 @@
     es: |-
       La carencia de magnesio sigue manchas de suelo y deja el limbo plano, con los nervios verdes.
 
-      Las cepas dispersas con hojas enrolladas, sarmientos sin agostar y racimos secos pueden tener flavescencia dorada. Márquelas y avise a sanidad vegetal.
+      Las cepas dispersas con hojas enrolladas, sarmientos sin agostar y racimos secos pueden tener flavescencia dorada. Márcalas y avisa a sanidad vegetal.
     pt: |-
       A carência de magnésio segue manchas de solo e deixa o limbo plano, com nervuras verdes.
 
@@ -94,7 +94,7 @@
   isMarketing: true
   title:
     en: Order Terra early and we deliver to the farm
-    es: Pida Terra con antelación y se lo llevamos a la finca
+    es: Pide Terra con antelación y te lo llevamos a la finca
     pt: Encomende Terra cedo e entregamos na exploração
     fr: Commandez Terra tôt, nous livrons à la ferme
   body:
@@ -105,11 +105,11 @@
     es: |-
       Los palés completos de complejos Terra pedidos con un mes de antelación se entregan sin portes.
 
-      Indique su superficie en una recomendación para ver cuántos sacos necesita y escriba a su técnico comercial.
+      Indica tu superficie en una recomendación para ver cuántos sacos necesitas y escribe a tu representante.
     pt: |-
       As paletes completas de compostos Terra encomendadas com um mês de antecedência são entregues sem portes.
 
-      Indique a sua área numa recomendação para saber quantos sacos precisa e escreva ao seu técnico comercial.
+      Indique a sua área numa recomendação para saber de quantos sacos precisa e escreva ao seu representante.
     fr: |-
       Les palettes complètes d’engrais Terra commandées un mois à l’avance sont livrées sans frais.
 
@@ -123,7 +123,7 @@
   isRecommendationAlert: true
   title:
     en: 'Almond: replace the potassium the harvest took'
-    es: 'Almendro: reponga el potasio que se llevó la cosecha'
+    es: 'Almendro: repón el potasio que se llevó la cosecha'
     pt: 'Amendoal: reponha o potássio que a colheita levou'
     fr: 'Amandier : compensez le potassium exporté'
   body:
@@ -134,7 +134,7 @@
     es: |-
       Cada tonelada de almendra en grano extrae unos 96 kg de K2O, la mayoría en el capote. Los ramos de mayo mal nutridos cuajan menos al año siguiente.
 
-      Aplique Terra Kali S en torno a la floración. Añada boro solo si el análisis del capote indica que falta.
+      Aplica Terra Kali S en torno a la floración. Añade boro solo si el análisis del capote indica que falta.
     pt: |-
       Cada tonelada de miolo exporta cerca de 96 kg de K2O, sobretudo no cascarão. Ramalhetes mal nutridos vingam menos no ano seguinte.
 
@@ -151,7 +151,7 @@
   productIds: [nitro-46, nitro-26]
   title:
     en: Heavy rain ahead? Keep nitrogen in the shed
-    es: ¿Viene lluvia fuerte? Deje el nitrógeno en la nave
+    es: ¿Viene lluvia fuerte? Deja el nitrógeno en la nave
     pt: Vem chuva forte? Deixe o azoto no armazém
     fr: Fortes pluies en vue ? Gardez l’azote au hangar
   body:
@@ -160,9 +160,9 @@
 
       Check the forecast and its cautions before you load the spreader.
     es: |-
-      Unos 10 mm de lluvia incorporan la urea al suelo. Más de 20 mm en dos días pueden llevarse el nitrógeno bajo las raíces o a la cuneta.
+      Unos 10 mm de lluvia incorporan la urea al suelo. Más de 20 mm en dos días pueden llevarse el nitrógeno por debajo de las raíces o a la cuneta.
 
-      Consulte la previsión y sus avisos antes de cargar la abonadora.
+      Consulta la previsión y sus avisos antes de cargar la abonadora.
     pt: |-
       Cerca de 10 mm de chuva incorporam a ureia no solo. Mais de 20 mm em dois dias podem levar o azoto para baixo das raízes ou para a vala.
 
@@ -178,7 +178,7 @@
   cropIds: [orange, tomato, maize]
   title:
     en: Your well water may already hold nitrogen
-    es: El agua de su pozo puede llevar ya nitrógeno
+    es: El agua de tu pozo puede llevar ya nitrógeno
     pt: A água do seu furo pode já conter azoto
     fr: L’eau de votre forage contient peut-être déjà de l’azote
   body:
@@ -217,13 +217,13 @@
     es: |-
       Las raíces jóvenes encuentran poco zinc en suelo frío o calizo, y aparecen bandas blancas en las hojas.
 
-      Tratar la semilla con 2–5 L por tonelada lo deja junto a cada plántula. Si aun así hay bandas, aplique Folia Zinc con 4–8 hojas.
+      Tratar la semilla con 2–5 L por tonelada lo deja junto a cada plántula. Si aun así hay bandas, aplica Folia Zinc con 4–8 hojas.
     pt: |-
       As raízes jovens encontram pouco zinco em solo frio ou calcário, e surgem faixas brancas nas folhas.
 
       Tratar a semente com 2–5 L por tonelada deixa-o junto de cada plântula. Se ainda houver faixas, aplique Folia Zinc às 4–8 folhas.
     fr: |-
-      Les jeunes racines trouvent peu de zinc en sol froid ou calcaire, et des bandes blanches apparaissent.
+      Les jeunes racines trouvent peu de zinc en sol froid ou calcaire, et des bandes blanches apparaissent sur les feuilles.
 
       Un enrobage à 2–5 L par tonne le place près de chaque plantule. Si les bandes persistent, pulvérisez Folia Zinc à 4–8 feuilles.
 
@@ -235,7 +235,7 @@
   isRecommendationAlert: true
   title:
     en: 'Apple: plan calcium from petal fall'
-    es: 'Manzano: planifique el calcio desde la caída de pétalos'
+    es: 'Manzano: planifica el calcio desde la caída de pétalos'
     pt: 'Macieira: planeie o cálcio desde a queda das pétalas'
     fr: 'Pommier : prévoyez le calcium dès la chute des pétales'
   body:
@@ -246,7 +246,7 @@
     es: |-
       El bitter pit aparece en cámara, pero se decide en el campo. El riesgo es mayor con poca carga y mucho vigor.
 
-      Aporte Aqua Calcium cada semana desde la caída de pétalos y luego trate con Folia Calcium cada quince días, en horas frescas.
+      Aporta Aqua Calcium cada semana desde la caída de pétalos y luego trata con Folia Calcium cada quince días, en horas frescas.
     pt: |-
       O bitter pit aparece na câmara, mas decide-se no pomar. O risco é maior com pouca carga e muito vigor.
 
@@ -254,7 +254,7 @@
     fr: |-
       Les taches amères apparaissent en chambre froide, mais se jouent au verger. Faible charge et forte vigueur aggravent le risque.
 
-      Apportez Aqua Calcium chaque semaine dès la chute des pétales, puis Folia Calcium tous les quinze jours, aux heures fraîches.
+      Apportez Aqua Calcium chaque semaine dès la chute des pétales, puis pulvérisez Folia Calcium tous les quinze jours, aux heures fraîches.
 
 - id: fertigation-tank-mixes
   ageDays: 31
@@ -272,9 +272,9 @@
 
       Finish every fertigation with clean water.
     es: |-
-      El calcio precipita con fosfatos y sulfatos. Ponga Aqua Calcium en un depósito y Aqua 12-61 en otro, o inyéctelos en días distintos.
+      El calcio precipita con fosfatos y sulfatos. Pon Aqua Calcium en un depósito y Aqua 12-61 en otro, o inyéctalos en días distintos.
 
-      Termine cada fertirriego con agua sola.
+      Termina cada fertirriego con agua sola.
     pt: |-
       O cálcio precipita com fosfatos e sulfatos. Ponha o Aqua Calcium num depósito e o Aqua 12-61 noutro, ou injete-os em dias diferentes.
 
@@ -299,9 +299,9 @@
 
       Send them chilled, in a paper bag.
     es: |-
-      En julio, recoja 150–200 hojas sanas y adultas de los brotes del año, con pecíolo. Tómelas de los cuatro lados del árbol y evite las lindes.
+      En julio, recoge 150–200 hojas sanas y adultas de los brotes del año, con pecíolo. Tómalas de los cuatro lados del árbol y evita las lindes.
 
-      Envíelas refrigeradas, en bolsa de papel.
+      Envíalas refrigeradas, en bolsa de papel.
     pt: |-
       Em julho, colha 150–200 folhas sãs e adultas dos ramos do ano, com pecíolo. Tire-as dos quatro lados da árvore e evite as bordaduras.
 
@@ -317,7 +317,7 @@
   cropIds: [wheat, potato, rice]
   title:
     en: Check the spreader before the season
-    es: Revise la abonadora antes de la campaña
+    es: Revisa la abonadora antes de la campaña
     pt: Verifique o distribuidor antes da campanha
     fr: Contrôlez l’épandeur avant la campagne
   body:
@@ -326,14 +326,14 @@
 
       Wind bends the pattern from about 12 km/h, so choose a calm morning.
     es: |-
-      Unas paletas gastadas dejan franjas claras y oscuras en la parcela. Cámbielas, nivele los discos y haga una prueba de bandejas con cada producto.
+      Unas paletas gastadas dejan franjas claras y oscuras en la parcela. Cámbialas, nivela los discos y haz una prueba de bandejas con cada producto.
 
-      El viento altera el reparto desde unos 12 km/h: elija una mañana en calma.
+      El viento altera el reparto desde unos 12 km/h: elige una mañana en calma.
     pt: |-
       Palhetas gastas deixam faixas claras e escuras na parcela. Substitua-as, nivele os discos e faça um teste com tabuleiros para cada produto.
 
-      O vento altera a distribuição a partir de 12 km/h: escolha uma manhã calma.
+      O vento altera a distribuição a partir de cerca de 12 km/h: escolha uma manhã calma.
     fr: |-
       Des pales usées laissent des bandes claires et foncées dans la parcelle. Remplacez-les, mettez les disques de niveau et faites un test aux bacs par produit.
 
-      Le vent déforme la nappe dès 12 km/h : choisissez une matinée calme.
+      Le vent déforme la nappe dès environ 12 km/h : choisissez une matinée calme.

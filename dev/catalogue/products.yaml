@@ -297,7 +297,7 @@
       - Fornece enxofre de absorção imediata
       - Sem azoto, adequado à adubação de outono
     fr:
-      - Convient aux cultures sensibles au chlore
+      - Convient aux cultures sensibles au chlorure
       - Apporte du soufre directement assimilable
       - Sans azote, adapté aux apports d’automne
 
@@ -664,7 +664,7 @@
     es: |-
       Tipo: ácido fosfórico
       Presentación: solución transparente
-      Manejo: corrosivo; añada el ácido al agua
+      Manejo: corrosivo; añade el ácido al agua
       Mezclas: nunca con calcio
     pt: |-
       Tipo: ácido fosfórico
@@ -687,7 +687,7 @@
       - Ajuda a manter os gotejadores sem calcário
       - Acelera o enraizamento e a instalação
     fr:
-      - Aide à détartrer les goutteurs
+      - Aide à éviter l’entartrage des goutteurs
       - Accélère l’enracinement et l’implantation
 
 - id: aqua-12-61
@@ -788,7 +788,7 @@
     fr:
       - Améliore le calibre et la maturation
       - S’utilise au goutte-à-goutte ou en foliaire
-      - Convient aux cultures sensibles au chlore
+      - Convient aux cultures sensibles au chlorure
 
 - id: aqua-calcium
   name: Aqua Calcium
@@ -998,7 +998,7 @@
       Tipo: boro etanolamina
       Presentación: solución transparente
       Boro: unos 150 g/L
-      Mezclas: haga una prueba previa
+      Mezclas: haz una prueba previa
       Almacenamiento: por encima de 5 °C
     pt: |-
       Tipo: boro etanolamina
@@ -1136,7 +1136,7 @@
       Tipo: quelato de cobre
       Presentación: microgránulos solubles
       Quelato: EDTA, estable a pH 4–8
-      Mezclas: haga una prueba previa
+      Mezclas: haz una prueba previa
     pt: |-
       Tipo: quelato de cobre
       Apresentação: microgrânulos solúveis

@@ -25,12 +25,12 @@
     fr: Les nervures sont aussi pâles que le reste du limbe. Avec le magnésium ou le fer, une partie reste verte.
   diseaseWarning:
     en: Root rot and Capnodis larvae weaken single trees. Check the collar.
-    es: La podredumbre de raíz y el gusano cabezudo debilitan árboles sueltos. Revise el cuello.
+    es: La podredumbre de raíz y el gusano cabezudo debilitan árboles sueltos. Revisa el cuello.
     pt: A podridão radicular e as larvas de Capnodis enfraquecem árvores isoladas. Veja o colo.
     fr: Le pourridié et les larves de capnode affaiblissent des arbres isolés. Examinez le collet.
   managementAdvice:
     en: Split the nitrogen through the spring.
-    es: Fraccione el nitrógeno a lo largo de la primavera.
+    es: Fracciona el nitrógeno a lo largo de la primavera.
     pt: Fracione o azoto ao longo da primavera.
     fr: Fractionnez l’azote sur tout le printemps.
 
@@ -59,7 +59,7 @@
     fr: Les feuilles sont pliées et haut placées. Le sel brûle de vieilles feuilles planes.
   diseaseWarning:
     en: Xylella scorch has a yellow halo and affects scattered trees. If you suspect Xylella, contact the plant-health service.
-    es: El quemado por Xylella tiene un halo amarillo y afecta a árboles dispersos. Si sospecha de Xylella, avise al servicio de sanidad vegetal.
+    es: El quemado por Xylella tiene un halo amarillo y afecta a árboles dispersos. Si sospechas de Xylella, avisa al servicio de sanidad vegetal.
     pt: A queima por Xylella tem um halo amarelo e afeta árvores dispersas. Se suspeitar de Xylella, contacte os serviços fitossanitários.
     fr: La brûlure due à Xylella a un halo jaune et touche des arbres isolés. En cas de suspicion de Xylella, contactez le service de la protection des végétaux.
 
@@ -118,7 +118,7 @@
     fr: Les plus jeunes feuilles sont les plus pâles et leurs nervures restent vertes. L’azote et le magnésium débutent sur les vieilles.
   diseaseWarning:
     en: Waterlogged or diseased roots give the same yellowing. Check the drainage.
-    es: Las raíces encharcadas o enfermas dan el mismo amarilleo. Revise el drenaje.
+    es: Las raíces encharcadas o enfermas dan el mismo amarilleo. Revisa el drenaje.
     pt: Raízes encharcadas ou doentes dão o mesmo amarelecimento. Verifique a drenagem.
     fr: Des racines asphyxiées ou malades donnent le même jaunissement. Vérifiez le drainage.
 
@@ -134,7 +134,7 @@
     en: Gum forms in the kernel and nuts drop early. Shoot tips die.
     es: Se forma goma en la pepita y los frutos caen pronto. Mueren las puntas de los brotes.
     pt: Forma-se goma no miolo e os frutos caem cedo. As pontas dos ramos morrem.
-    fr: De la gomme se forme dans l’amandon et les fruits chutent. Le bout des pousses meurt.
+    fr: De la gomme se forme dans l’amandon et les fruits chutent tôt. Le bout des pousses meurt.
   favouringConditions:
     en: Sandy soil.
     es: Suelo arenoso.
@@ -152,7 +152,7 @@
     fr: Les punaises provoquent aussi de la gomme, avec une piqûre dans la gove.
   managementAdvice:
     en: Analyse the hulls first, then spray after harvest. The safe range for boron is narrow.
-    es: Analice primero el capote y trate tras la cosecha. El margen de seguridad del boro es estrecho.
+    es: Analiza primero el capote y trata tras la cosecha. El margen de seguridad del boro es estrecho.
     pt: Analise primeiro o cascarão e pulverize após a colheita. A margem de segurança do boro é estreita.
     fr: Analysez d’abord les goves, puis traitez après récolte. La marge de sécurité du bore est étroite.
 
@@ -175,17 +175,17 @@
     fr: Eau d’irrigation saline et mauvais drainage.
   diagnosticCheck:
     en: Potassium deficiency looks very similar. Measure the water’s conductivity, and chloride and sodium in the leaves.
-    es: La carencia de potasio se parece mucho. Mida la conductividad del agua, y el cloruro y el sodio en hoja.
+    es: La carencia de potasio se parece mucho. Mide la conductividad del agua, y el cloruro y el sodio en hoja.
     pt: A carência de potássio é muito parecida. Meça a condutividade da água, e o cloreto e o sódio nas folhas.
     fr: La carence en potassium y ressemble beaucoup. Mesurez la conductivité de l’eau, puis chlorure et sodium dans les feuilles.
   diseaseWarning:
     en: Xylella scorch has a yellow halo and affects scattered trees. If you suspect Xylella, contact the plant-health service.
-    es: El quemado por Xylella tiene un halo amarillo y afecta a árboles dispersos. Si sospecha de Xylella, avise al servicio de sanidad vegetal.
+    es: El quemado por Xylella tiene un halo amarillo y afecta a árboles dispersos. Si sospechas de Xylella, avisa al servicio de sanidad vegetal.
     pt: A queima por Xylella tem um halo amarelo e afeta árvores dispersas. Se suspeitar de Xylella, contacte os serviços fitossanitários.
     fr: La brûlure due à Xylella a un halo jaune et touche des arbres isolés. En cas de suspicion de Xylella, contactez le service de la protection des végétaux.
   managementAdvice:
     en: No fertiliser corrects this. Leach the root zone with good water, improve drainage and avoid fertilisers with chloride.
-    es: Ningún abono lo corrige. Lave la zona de raíces con agua de calidad, mejore el drenaje y evite los abonos con cloruro.
+    es: Ningún abono lo corrige. Lava la zona de raíces con agua de calidad, mejora el drenaje y evita los abonos con cloruro.
     pt: Nenhum adubo o corrige. Lave a zona das raízes com água de qualidade, melhore a drenagem e evite adubos com cloreto.
     fr: Aucun engrais n’y remédie. Lessivez la zone racinaire avec une eau de qualité, drainez et évitez les engrais chlorurés.
 
@@ -208,7 +208,7 @@
     fr: Bore dans l’eau d’irrigation.
   diagnosticCheck:
     en: Analyse the hulls, not the leaves. Boron deficiency also causes gum, but the nuts drop.
-    es: Analice el capote, no las hojas. La carencia de boro también da goma, pero los frutos caen.
+    es: Analiza el capote, no las hojas. La carencia de boro también da goma, pero los frutos caen.
     pt: Analise o cascarão, não as folhas. A carência de boro também dá goma, mas os frutos caem.
     fr: Analysez les goves, pas les feuilles. La carence en bore donne aussi de la gomme, mais les fruits tombent.
   diseaseWarning:
@@ -218,6 +218,6 @@
     fr: La pourriture de la gove laisse aussi des fruits sur l’arbre, avec de la moisissure.
   managementAdvice:
     en: No fertiliser corrects this. Stop all boron and test the water. Change or blend the water if it is the source.
-    es: Ningún abono lo corrige. Suspenda el boro y analice el agua. Si es la causa, cámbiela o mézclela.
+    es: Ningún abono lo corrige. Suspende el boro y analiza el agua. Si es la causa, cámbiala o mézclala.
     pt: Nenhum adubo o corrige. Suspenda o boro e analise a água. Se for a causa, mude-a ou misture-a.
     fr: Aucun engrais n’y remédie. Cessez tout apport de bore et analysez l’eau. Si elle est en cause, changez-la ou diluez-la.

@@ -30,7 +30,7 @@
     fr: Punaises, grêle et tavelure marquent aussi les fruits.
   managementAdvice:
     en: Sprays only prevent it. Repeat them from fruit set to harvest.
-    es: Los tratamientos solo son preventivos. Repítalos del cuajado a la cosecha.
+    es: Los tratamientos solo son preventivos. Repítelos del cuajado a la cosecha.
     pt: As pulverizações são apenas preventivas. Repita-as do vingamento à colheita.
     fr: Les pulvérisations sont seulement préventives. Répétez-les de la nouaison à la récolte.
 
@@ -65,7 +65,7 @@
     fr: Le gel de printemps crevasse et déforme aussi les fruits.
   managementAdvice:
     en: Get a leaf analysis first, because the safe range for boron is narrow. Spray before flowering.
-    es: Haga antes un análisis foliar, porque el margen de seguridad del boro es estrecho. Trate antes de la floración.
+    es: Haz antes un análisis foliar, porque el margen de seguridad del boro es estrecho. Trata antes de la floración.
     pt: Faça primeiro uma análise foliar, porque a margem de segurança do boro é estreita. Pulverize antes da floração.
     fr: Faites d’abord une analyse foliaire, car la marge de sécurité du bore est étroite. Traitez avant la floraison.
 
@@ -81,7 +81,7 @@
     en: Brown blotches form a herringbone beside the midrib. Leaves fall, baring the base of the shoots.
     es: Manchas pardas en espina de pescado junto al nervio central. Las hojas caen y la base del brote queda desnuda.
     pt: Manchas castanhas em espinha junto à nervura central. As folhas caem e a base dos ramos fica despida.
-    fr: Des taches brunes en arête de poisson bordent la nervure. Les feuilles tombent et dénudent la base des pousses.
+    fr: Des taches brunes en arête de poisson bordent la nervure centrale. Les feuilles tombent et dénudent la base des pousses.
   favouringConditions:
     en: High potassium.
     es: Exceso de potasio.
@@ -124,7 +124,7 @@
     fr: Les plus jeunes feuilles sont les plus pâles et leurs nervures restent vertes. L’azote et le magnésium débutent sur les vieilles.
   diseaseWarning:
     en: Waterlogged or diseased roots give the same yellowing. Check the drainage.
-    es: Las raíces encharcadas o enfermas dan el mismo amarilleo. Revise el drenaje.
+    es: Las raíces encharcadas o enfermas dan el mismo amarilleo. Revisa el drenaje.
     pt: Raízes encharcadas ou doentes dão o mesmo amarelecimento. Verifique a drenagem.
     fr: Des racines asphyxiées ou malades donnent le même jaunissement. Vérifiez le drainage.
 
@@ -153,7 +153,7 @@
     fr: Le potassium nécrose d’abord le bord. Le magnésium débute entre les nervures et laisse le bord vert.
   diseaseWarning:
     en: Spray scorch looks similar. Black, hooked shoots suggest fire blight. If you suspect fire blight, contact the plant-health service.
-    es: Las quemaduras por tratamientos se parecen. Los brotes negros en cayado sugieren fuego bacteriano. Si sospecha de fuego bacteriano, avise al servicio de sanidad vegetal.
+    es: Las quemaduras por tratamientos se parecen. Los brotes negros en cayado sugieren fuego bacteriano. Si sospechas de fuego bacteriano, avisa al servicio de sanidad vegetal.
     pt: A fitotoxicidade de caldas é parecida. Rebentos negros em cajado sugerem fogo bacteriano. Se suspeitar de fogo bacteriano, contacte os serviços fitossanitários.
     fr: Les brûlures de traitement y ressemblent. Des pousses noires en crosse évoquent le feu bactérien. En cas de suspicion de feu bactérien, contactez le service de la protection des végétaux.
 
@@ -182,9 +182,9 @@
     fr: Les nervures sont aussi pâles que le reste du limbe. Avec le magnésium ou le fer, une partie reste verte.
   diseaseWarning:
     en: Collar rot pales single trees. Check the bark at soil level.
-    es: La podredumbre de cuello afecta a árboles sueltos. Revise la corteza a ras de suelo.
-    pt: A podridão do colo afeta árvores isoladas. Veja a casca junto ao solo.
-    fr: La pourriture du collet touche des arbres isolés. Examinez l’écorce au ras du sol.
+    es: La podredumbre de cuello hace palidecer árboles sueltos. Revisa la corteza a ras de suelo.
+    pt: A podridão do colo empalidece árvores isoladas. Veja a casca junto ao solo.
+    fr: La pourriture du collet fait pâlir des arbres isolés. Examinez l’écorce au ras du sol.
 
 - id: apple-mn-toxicity
   kind: toxicity
@@ -206,9 +206,9 @@
     fr: Sol acide.
   diagnosticCheck:
     en: Slice the bark to find the specks and measure the soil pH. Boron deficiency also deforms the fruit.
-    es: Corte la corteza para ver los puntos y mida el pH. La carencia de boro además deforma el fruto.
-    pt: Corte a casca para ver os pontos e meça o pH. A carência de boro também deforma o fruto.
-    fr: Entaillez l’écorce pour voir les points et mesurez le pH. La carence en bore déforme aussi les fruits.
+    es: Corta la corteza para ver los puntos y mide el pH del suelo. La carencia de boro además deforma el fruto.
+    pt: Corte a casca para ver os pontos e meça o pH do solo. A carência de boro também deforma o fruto.
+    fr: Entaillez l’écorce pour voir les points et mesurez le pH du sol. La carence en bore déforme aussi les fruits.
   diseaseWarning:
     en: Canker makes sunken, ringed wounds in the bark.
     es: El chancro forma heridas hundidas y con anillos en la corteza.
@@ -216,6 +216,6 @@
     fr: Le chancre forme des plaies déprimées et concentriques sur l’écorce.
   managementAdvice:
     en: No fertiliser corrects this. Lime to about pH 6 and avoid acidifying nitrogen.
-    es: Ningún abono lo corrige. Encale hasta un pH cercano a 6 y evite el nitrógeno acidificante.
+    es: Ningún abono lo corrige. Encala hasta un pH cercano a 6 y evita el nitrógeno acidificante.
     pt: Nenhum adubo o corrige. Faça calagem até pH próximo de 6 e evite azoto acidificante.
     fr: Aucun engrais n’y remédie. Chaulez jusqu’à un pH proche de 6 et évitez l’azote acidifiant.

@@ -27,7 +27,7 @@
     fr: Elle débute à la base et le limbe reste plat. Le fer débute au sommet du rameau, le potassium au bord du limbe.
   diseaseWarning:
     en: Leafroll virus and esca look similar. Rolled leaves, unripe canes and dried bunches suggest flavescence dorée. If you suspect flavescence dorée, contact the plant-health service.
-    es: El enrollado y la yesca se parecen. Hojas enrolladas, sarmientos sin agostar y racimos secos sugieren flavescencia dorada. Si sospecha de flavescencia dorada, avise al servicio de sanidad vegetal.
+    es: El enrollado y la yesca se parecen. Hojas enrolladas, sarmientos sin agostar y racimos secos sugieren flavescencia dorada. Si sospechas de flavescencia dorada, avisa al servicio de sanidad vegetal.
     pt: O enrolamento e a esca são parecidos. Folhas enroladas, varas por atempar e cachos secos sugerem flavescência dourada. Se suspeitar de flavescência dourada, contacte os serviços fitossanitários.
     fr: L’enroulement et l’esca y ressemblent. Feuilles enroulées, bois non aoûtés et grappes sèches évoquent la flavescence dorée. En cas de suspicion de flavescence dorée, contactez le service de la protection des végétaux.
 
@@ -57,7 +57,7 @@
     fr: Le bord se fond dans le vert. Le chlorure laisse une limite nette ; le magnésium progresse entre les nervures.
   diseaseWarning:
     en: Leafhopper burn and flavescence dorée look similar. Check under the leaves, then the canes and bunches. If you suspect flavescence dorée, contact the plant-health service.
-    es: El mosquito verde y la flavescencia dorada se parecen. Revise el envés, los sarmientos y los racimos. Si sospecha de flavescencia dorada, avise al servicio de sanidad vegetal.
+    es: El mosquito verde y la flavescencia dorada se parecen. Revisa el envés, los sarmientos y los racimos. Si sospechas de flavescencia dorada, avisa al servicio de sanidad vegetal.
     pt: A cigarrinha-verde e a flavescência dourada são parecidas. Veja a página inferior, as varas e os cachos. Se suspeitar de flavescência dourada, contacte os serviços fitossanitários.
     fr: La cicadelle verte et la flavescence dorée y ressemblent. Examinez le dessous des feuilles, les bois et les grappes. En cas de suspicion de flavescence dorée, contactez le service de la protection des végétaux.
 
@@ -93,7 +93,7 @@
     fr: Le court-noué et les dérives d’herbicide jaunissent aussi, mais touchent les nervures ou déforment le limbe.
   managementAdvice:
     en: Apply the chelate to the soil at budburst. When replanting, choose a lime-tolerant rootstock.
-    es: Aplique el quelato al suelo en la brotación. Al replantar, elija un patrón resistente a la caliza.
+    es: Aplica el quelato al suelo en la brotación. Al replantar, elige un patrón resistente a la caliza.
     pt: Aplique o quelato ao solo no abrolhamento. Ao replantar, escolha um porta-enxerto resistente ao calcário.
     fr: Apportez le chélate au sol au débourrement. À la replantation, choisissez un porte-greffe tolérant au calcaire.
 
@@ -118,7 +118,7 @@
     fr: Sol acide sur schiste ou granite, et sécheresse.
   diagnosticCheck:
     en: Look for blotches and uneven berries together. Iron gives an even yellow with green veins.
-    es: Busque a la vez manchas y bayas desiguales. El hierro da un amarillo uniforme con nervios verdes.
+    es: Busca a la vez manchas y bayas desiguales. El hierro da un amarillo uniforme con nervios verdes.
     pt: Procure manchas e bagoinha em conjunto. O ferro dá um amarelo uniforme com nervuras verdes.
     fr: Cherchez à la fois marbrures et baies inégales. Le fer donne un jaune uni à nervures vertes.
   diseaseWarning:
@@ -128,7 +128,7 @@
     fr: Le court-noué et le froid à la floraison causent aussi du millerandage.
   managementAdvice:
     en: Get a leaf analysis first, because the safe range for boron is narrow. Spray before flowering.
-    es: Haga antes un análisis foliar, porque el margen de seguridad del boro es estrecho. Trate antes de la floración.
+    es: Haz antes un análisis foliar, porque el margen de seguridad del boro es estrecho. Trata antes de la floración.
     pt: Faça primeiro uma análise foliar, porque a margem de segurança do boro é estreita. Pulverize antes da floração.
     fr: Faites d’abord une analyse foliaire, car la marge de sécurité du bore est étroite. Traitez avant la floraison.
 
@@ -163,9 +163,9 @@
     fr: La sécheresse et le froid pâlissent aussi le feuillage.
   managementAdvice:
     en: Apply a modest dose in spring. Too much nitrogen favours rot.
-    es: Aplique una dosis moderada en primavera. El exceso de nitrógeno favorece la botritis.
+    es: Aplica una dosis moderada en primavera. El exceso de nitrógeno favorece la podredumbre.
     pt: Aplique uma dose moderada na primavera. O excesso de azoto favorece a podridão.
-    fr: Apportez une dose modérée au printemps. L’excès d’azote favorise le botrytis.
+    fr: Apportez une dose modérée au printemps. L’excès d’azote favorise la pourriture.
 
 - id: grapevine-cl-toxicity
   kind: toxicity
@@ -187,17 +187,17 @@
     fr: Eau d’irrigation saline et mauvais drainage.
   diagnosticCheck:
     en: Potassium deficiency looks very similar. Measure the water’s conductivity, and chloride and sodium in the leaves.
-    es: La carencia de potasio se parece mucho. Mida la conductividad del agua, y el cloruro y el sodio en hoja.
+    es: La carencia de potasio se parece mucho. Mide la conductividad del agua, y el cloruro y el sodio en hoja.
     pt: A carência de potássio é muito parecida. Meça a condutividade da água, e o cloreto e o sódio nas folhas.
     fr: La carence en potassium y ressemble beaucoup. Mesurez la conductivité de l’eau, puis chlorure et sodium dans les feuilles.
   diseaseWarning:
     en: Pierce’s disease, caused by Xylella, gives a similar scorch. If you suspect Xylella, contact the plant-health service.
-    es: La enfermedad de Pierce, causada por Xylella, da un quemado parecido. Si sospecha de Xylella, avise al servicio de sanidad vegetal.
+    es: La enfermedad de Pierce, causada por Xylella, da un quemado parecido. Si sospechas de Xylella, avisa al servicio de sanidad vegetal.
     pt: A doença de Pierce, causada pela Xylella, dá uma queima semelhante. Se suspeitar de Xylella, contacte os serviços fitossanitários.
     fr: La maladie de Pierce, due à Xylella, donne des brûlures semblables. En cas de suspicion de Xylella, contactez le service de la protection des végétaux.
   managementAdvice:
     en: No fertiliser corrects this. Leach the root zone with good water, improve drainage and avoid fertilisers with chloride.
-    es: Ningún abono lo corrige. Lave la zona de raíces con agua de calidad, mejore el drenaje y evite los abonos con cloruro.
+    es: Ningún abono lo corrige. Lava la zona de raíces con agua de calidad, mejora el drenaje y evita los abonos con cloruro.
     pt: Nenhum adubo o corrige. Lave a zona das raízes com água de qualidade, melhore a drenagem e evite adubos com cloreto.
     fr: Aucun engrais n’y remédie. Lessivez la zone racinaire avec une eau de qualité, drainez et évitez les engrais chlorurés.
 
@@ -221,16 +221,16 @@
     fr: Un surdosage d’engrais boraté.
   diagnosticCheck:
     en: The rim is speckled, not solid brown as with chloride. Check recent boron applications.
-    es: El borde está punteado, no pardo continuo como con cloruro. Revise los últimos aportes de boro.
+    es: El borde está punteado, no pardo continuo como con cloruro. Revisa los últimos aportes de boro.
     pt: A margem é pontuada, não toda castanha como no cloreto. Reveja as últimas aplicações de boro.
     fr: Le bord est ponctué, et non brun continu comme avec le chlorure. Vérifiez les derniers apports de bore.
   diseaseWarning:
     en: Herbicide drift also cups young leaves.
     es: La deriva de herbicida también abarquilla las hojas jóvenes.
     pt: A deriva de herbicida também enconcha as folhas jovens.
-    fr: Une dérive d’herbicide déforme aussi les jeunes feuilles.
+    fr: Une dérive d’herbicide creuse aussi les jeunes feuilles en cuillère.
   managementAdvice:
     en: No fertiliser corrects this. Stop all boron and test the water. Change or blend the water if it is the source.
-    es: Ningún abono lo corrige. Suspenda el boro y analice el agua. Si es la causa, cámbiela o mézclela.
+    es: Ningún abono lo corrige. Suspende el boro y analiza el agua. Si es la causa, cámbiala o mézclala.
     pt: Nenhum adubo o corrige. Suspenda o boro e analise a água. Se for a causa, mude-a ou misture-a.
     fr: Aucun engrais n’y remédie. Cessez tout apport de bore et analysez l’eau. Si elle est en cause, changez-la ou diluez-la.

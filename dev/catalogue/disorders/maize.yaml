@@ -13,7 +13,7 @@
     en: A yellow V runs from the tip down the midrib of the lower leaves, then dries. The edges stay green.
     es: Una V amarilla avanza desde la punta por el nervio central de las hojas bajas y luego se seca. Los bordes siguen verdes.
     pt: Um V amarelo avança da ponta pela nervura central das folhas de baixo e depois seca. As margens ficam verdes.
-    fr: Un V jaune descend de la pointe le long de la nervure des feuilles basses, puis sèche. Les bords restent verts.
+    fr: Un V jaune descend de la pointe le long de la nervure centrale des feuilles basses, puis sèche. Les bords restent verts.
   favouringConditions:
     en: Leaching by heavy rain or irrigation.
     es: Lavado por lluvias fuertes o riego.
@@ -61,9 +61,9 @@
     fr: Certains hybrides sont naturellement violacés. Le froid et le tassement ont le même effet.
   managementAdvice:
     en: It often clears as the soil warms. Band phosphate beside the seed next season.
-    es: Suele desaparecer al calentarse el suelo. Localice el fósforo junto a la semilla en la próxima siembra.
+    es: Suele desaparecer al calentarse el suelo. Localiza el fósforo junto a la semilla en la próxima siembra.
     pt: Costuma passar quando o solo aquece. Localize o fósforo junto à semente na próxima sementeira.
-    fr: Elle disparaît souvent quand le sol se réchauffe. Localisez le phosphore au prochain semis.
+    fr: Elle disparaît souvent quand le sol se réchauffe. Localisez le phosphore près de la graine au prochain semis.
 
 - id: maize-k-deficiency
   kind: deficiency
@@ -77,7 +77,7 @@
     en: Both edges of the lower leaves turn yellow, then brown, from the tip. The midrib stays green.
     es: Ambos bordes de las hojas bajas amarillean y se secan desde la punta. El nervio central sigue verde.
     pt: As duas margens das folhas de baixo amarelecem e secam a partir da ponta. A nervura central fica verde.
-    fr: Les deux bords des feuilles basses jaunissent puis brunissent depuis la pointe. La nervure reste verte.
+    fr: Les deux bords des feuilles basses jaunissent puis brunissent depuis la pointe. La nervure centrale reste verte.
   favouringConditions:
     en: Sandy soil and repeated silage harvests.
     es: Suelo arenoso y ensilados repetidos.
@@ -87,7 +87,7 @@
     en: Potassium follows the edges. Nitrogen makes a V along the midrib.
     es: El potasio sigue los bordes. El nitrógeno forma una V en el nervio central.
     pt: O potássio segue as margens. O azoto forma um V na nervura central.
-    fr: Le potassium suit les bords. L’azote forme un V le long de la nervure.
+    fr: Le potassium suit les bords. L’azote forme un V le long de la nervure centrale.
   diseaseWarning:
     en: Leaf blight makes long grey lesions anywhere on the blade. Salt also scorches the edges.
     es: La helmintosporiosis forma lesiones grises alargadas por todo el limbo. La sal también quema los bordes.
@@ -107,7 +107,7 @@
     en: A broad white band lies on each side of the midrib, in the basal half of young leaves.
     es: Hay una banda blanca ancha a cada lado del nervio central, en la mitad basal de las hojas jóvenes.
     pt: Há uma faixa branca larga de cada lado da nervura central, na metade basal das folhas jovens.
-    fr: Une large bande blanche borde chaque côté de la nervure, sur la moitié basale des jeunes feuilles.
+    fr: Une large bande blanche borde chaque côté de la nervure centrale, sur la moitié basale des jeunes feuilles.
   favouringConditions:
     en: High pH, high phosphorus and cold soil.
     es: pH alto, exceso de fósforo y suelo frío.
@@ -115,9 +115,9 @@
     fr: pH élevé, excès de phosphore et sol froid.
   diagnosticCheck:
     en: The tip, edges and midrib stay green. Sulphur pales the whole leaf.
-    es: La punta, los bordes y el nervio siguen verdes. El azufre aclara toda la hoja.
-    pt: A ponta, as margens e a nervura ficam verdes. O enxofre empalidece toda a folha.
-    fr: La pointe, les bords et la nervure restent verts. Le soufre pâlit toute la feuille.
+    es: La punta, los bordes y el nervio central siguen verdes. El azufre aclara toda la hoja.
+    pt: A ponta, as margens e a nervura central ficam verdes. O enxofre empalidece toda a folha.
+    fr: La pointe, les bords et la nervure centrale restent verts. Le soufre pâlit toute la feuille.
   diseaseWarning:
     en: Herbicide injury and viruses also bleach or streak young leaves.
     es: Los herbicidas y los virus también blanquean o rayan las hojas jóvenes.
@@ -125,7 +125,7 @@
     fr: Herbicides et viroses blanchissent ou strient aussi les jeunes feuilles.
   managementAdvice:
     en: Spray at 4–8 leaves.
-    es: Trate con 4–8 hojas.
+    es: Trata con 4–8 hojas.
     pt: Pulverize às 4–8 folhas.
     fr: Pulvérisez au stade 4–8 feuilles.
 
@@ -156,7 +156,7 @@
     fr: Les stries sont nettes, sur vieilles feuilles. Le soufre donne des stries discrètes sur les jeunes.
   managementAdvice:
     en: On acid soil, apply dolomitic lime before the next crop.
-    es: En suelo ácido, encale con dolomita antes del próximo cultivo.
+    es: En suelo ácido, encala con dolomita antes del próximo cultivo.
     pt: Em solo ácido, aplique calcário dolomítico antes da próxima cultura.
     fr: En sol acide, apportez de la dolomie avant la prochaine culture.
 
@@ -205,7 +205,7 @@
     fr: pH du sol inférieur à 5.
   diagnosticCheck:
     en: Dig up a plant and measure the soil pH. With phosphorus the roots keep a normal shape.
-    es: Arranque una planta y mida el pH del suelo. Con fósforo, las raíces conservan su forma.
+    es: Arranca una planta y mide el pH del suelo. Con fósforo, las raíces conservan su forma.
     pt: Arranque uma planta e meça o pH do solo. No fósforo, as raízes mantêm a forma normal.
     fr: Déterrez un pied et mesurez le pH du sol. Avec le phosphore, les racines gardent leur forme.
   diseaseWarning:
@@ -215,6 +215,6 @@
     fr: Les nématodes raccourcissent aussi les racines, par foyers.
   managementAdvice:
     en: No fertiliser corrects this. Test the soil and lime it before the next crop.
-    es: Ningún abono lo corrige. Analice el suelo y encale antes del próximo cultivo.
+    es: Ningún abono lo corrige. Analiza el suelo y encala antes del próximo cultivo.
     pt: Nenhum adubo o corrige. Analise o solo e faça a calagem antes da próxima cultura.
     fr: Aucun engrais n’y remédie. Analysez le sol et chaulez avant la prochaine culture.

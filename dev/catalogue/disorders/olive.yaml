@@ -26,9 +26,9 @@
     fr: La couleur est uniforme de la pointe à la base. Avec le magnésium, base et nervure centrale restent vertes.
   diseaseWarning:
     en: Root rot and waterlogging look the same. Old leaves also yellow and fall naturally in spring.
-    es: La podredumbre de raíz y el encharcamiento se parecen. Las hojas viejas también amarillean y caen en primavera.
-    pt: A podridão radicular e o encharcamento são parecidos. As folhas velhas também amarelecem e caem na primavera.
-    fr: Le pourridié et l’asphyxie racinaire y ressemblent. Les vieilles feuilles jaunissent et tombent aussi au printemps.
+    es: La podredumbre de raíz y el encharcamiento se parecen. Las hojas viejas también amarillean y caen de forma natural en primavera.
+    pt: A podridão radicular e o encharcamento são parecidos. As folhas velhas também amarelecem e caem naturalmente na primavera.
+    fr: Le pourridié et l’asphyxie racinaire y ressemblent. Les vieilles feuilles jaunissent et tombent aussi naturellement au printemps.
 
 - id: olive-k-deficiency
   kind: deficiency
@@ -57,7 +57,7 @@
     fr: Le brun touche directement le vert. Avec le bore, une large bande jaune les sépare.
   diseaseWarning:
     en: Verticillium wilt and Xylella also dry the leaves, often on single branches. If you suspect Xylella, contact the plant-health service.
-    es: La verticilosis y Xylella también secan las hojas, a menudo en ramas sueltas. Si sospecha de Xylella, avise al servicio de sanidad vegetal.
+    es: La verticilosis y Xylella también secan las hojas, a menudo en ramas sueltas. Si sospechas de Xylella, avisa al servicio de sanidad vegetal.
     pt: A verticiliose e a Xylella também secam as folhas, muitas vezes em ramos isolados. Se suspeitar de Xylella, contacte os serviços fitossanitários.
     fr: La verticilliose et Xylella dessèchent aussi les feuilles, souvent par branches isolées. En cas de suspicion de Xylella, contactez le service de la protection des végétaux.
 
@@ -81,17 +81,17 @@
     fr: Sécheresse, sables acides et sols calcaires.
   diagnosticCheck:
     en: Look for the yellow band and dead shoot tips. Potassium causes neither.
-    es: Busque la banda amarilla y los ápices muertos. El potasio no causa ninguno de los dos.
+    es: Busca la banda amarilla y los ápices muertos. El potasio no causa ninguno de los dos.
     pt: Procure a faixa amarela e os ápices mortos. O potássio não causa nenhum dos dois.
     fr: Cherchez la bande jaune et les apex morts. Le potassium ne provoque ni l’un ni l’autre.
   diseaseWarning:
     en: Xylella also scorches leaf tips. If you suspect Xylella, contact the plant-health service.
-    es: Xylella también quema el ápice de las hojas. Si sospecha de Xylella, avise al servicio de sanidad vegetal.
+    es: Xylella también quema el ápice de las hojas. Si sospechas de Xylella, avisa al servicio de sanidad vegetal.
     pt: A Xylella também queima a ponta das folhas. Se suspeitar de Xylella, contacte os serviços fitossanitários.
     fr: Xylella brûle aussi la pointe des feuilles. En cas de suspicion de Xylella, contactez le service de la protection des végétaux.
   managementAdvice:
     en: Get a leaf analysis first, because the safe range for boron is narrow. Spray before flowering.
-    es: Haga antes un análisis foliar, porque el margen de seguridad del boro es estrecho. Trate antes de la floración.
+    es: Haz antes un análisis foliar, porque el margen de seguridad del boro es estrecho. Trata antes de la floración.
     pt: Faça primeiro uma análise foliar, porque a margem de segurança do boro é estreita. Pulverize antes da floração.
     fr: Faites d’abord une analyse foliaire, car la marge de sécurité du bore est étroite. Traitez avant la floraison.
 
@@ -121,7 +121,7 @@
     fr: Les plus jeunes feuilles sont les plus pâles et leurs nervures restent vertes. L’azote et le magnésium débutent sur les vieilles.
   diseaseWarning:
     en: Waterlogged or diseased roots give the same yellowing. Check the drainage.
-    es: Las raíces encharcadas o enfermas dan el mismo amarilleo. Revise el drenaje.
+    es: Las raíces encharcadas o enfermas dan el mismo amarilleo. Revisa el drenaje.
     pt: Raízes encharcadas ou doentes dão o mesmo amarelecimento. Verifique a drenagem.
     fr: Des racines asphyxiées ou malades donnent le même jaunissement. Vérifiez le drainage.
 
@@ -152,9 +152,9 @@
     fr: La pointe est jaune mais vivante. Avec le potassium elle est sèche ; avec l’azote tout le limbe pâlit.
   diseaseWarning:
     en: Peacock spot also yellows leaves, but leaves dark ringed circles.
-    es: El repilo también amarillea la hoja, pero deja manchas circulares oscuras.
-    pt: O olho-de-pavão também amarelece a folha, mas deixa manchas circulares escuras.
-    fr: L’œil de paon jaunit aussi les feuilles, mais laisse des taches circulaires sombres.
+    es: El repilo también amarillea la hoja, pero deja manchas circulares oscuras con anillos.
+    pt: O olho-de-pavão também amarelece a folha, mas deixa manchas circulares escuras com anéis.
+    fr: L’œil de paon jaunit aussi les feuilles, mais laisse des taches circulaires sombres et concentriques.
 
 - id: olive-salinity-toxicity
   kind: toxicity
@@ -175,16 +175,16 @@
     fr: Eau d’irrigation saline et mauvais drainage.
   diagnosticCheck:
     en: Potassium deficiency looks very similar. Measure the water’s conductivity, and chloride and sodium in the leaves.
-    es: La carencia de potasio se parece mucho. Mida la conductividad del agua, y el cloruro y el sodio en hoja.
+    es: La carencia de potasio se parece mucho. Mide la conductividad del agua, y el cloruro y el sodio en hoja.
     pt: A carência de potássio é muito parecida. Meça a condutividade da água, e o cloreto e o sódio nas folhas.
     fr: La carence en potassium y ressemble beaucoup. Mesurez la conductivité de l’eau, puis chlorure et sodium dans les feuilles.
   diseaseWarning:
     en: Xylella causes a similar scorch on scattered trees. If you suspect Xylella, contact the plant-health service.
-    es: Xylella causa un quemado parecido en árboles dispersos. Si sospecha de Xylella, avise al servicio de sanidad vegetal.
+    es: Xylella causa un quemado parecido en árboles dispersos. Si sospechas de Xylella, avisa al servicio de sanidad vegetal.
     pt: A Xylella causa uma queima semelhante em árvores dispersas. Se suspeitar de Xylella, contacte os serviços fitossanitários.
     fr: Xylella provoque des brûlures semblables sur des arbres isolés. En cas de suspicion de Xylella, contactez le service de la protection des végétaux.
   managementAdvice:
     en: No fertiliser corrects this. Leach the root zone with good water, improve drainage and avoid fertilisers with chloride.
-    es: Ningún abono lo corrige. Lave la zona de raíces con agua de calidad, mejore el drenaje y evite los abonos con cloruro.
+    es: Ningún abono lo corrige. Lava la zona de raíces con agua de calidad, mejora el drenaje y evita los abonos con cloruro.
     pt: Nenhum adubo o corrige. Lave a zona das raízes com água de qualidade, melhore a drenagem e evite adubos com cloreto.
     fr: Aucun engrais n’y remédie. Lessivez la zone racinaire avec une eau de qualité, drainez et évitez les engrais chlorurés.

@@ -30,7 +30,7 @@
     fr: Des nervures jaunes sur feuille verte évoquent un Phytophthora ou un tronc étranglé.
   managementAdvice:
     en: Split the nitrogen from spring to summer.
-    es: Fraccione el nitrógeno entre primavera y verano.
+    es: Fracciona el nitrógeno entre primavera y verano.
     pt: Fracione o azoto entre a primavera e o verão.
     fr: Fractionnez l’azote du printemps à l’été.
 
@@ -58,12 +58,12 @@
     en: Only magnesium leaves the green triangle, the same on both sides of the midrib.
     es: Solo el magnesio deja el triángulo verde, igual a ambos lados del nervio central.
     pt: Só o magnésio deixa o triângulo verde, igual dos dois lados da nervura central.
-    fr: Seul le magnésium laisse ce triangle vert, identique des deux côtés de la nervure.
+    fr: Seul le magnésium laisse ce triangle vert, identique des deux côtés de la nervure centrale.
   diseaseWarning:
     en: Huanglongbing gives a mottle that differs on each side of the midrib. If you suspect huanglongbing, contact the plant-health service.
-    es: El huanglongbing da un moteado distinto a cada lado del nervio central. Si sospecha de huanglongbing, avise al servicio de sanidad vegetal.
+    es: El huanglongbing da un moteado distinto a cada lado del nervio central. Si sospechas de huanglongbing, avisa al servicio de sanidad vegetal.
     pt: O huanglongbing dá um mosqueado diferente de cada lado da nervura central. Se suspeitar de huanglongbing, contacte os serviços fitossanitários.
-    fr: Le huanglongbing donne une marbrure différente de chaque côté de la nervure. En cas de suspicion de huanglongbing, contactez le service de la protection des végétaux.
+    fr: Le huanglongbing donne une marbrure différente de chaque côté de la nervure centrale. En cas de suspicion de huanglongbing, contactez le service de la protection des végétaux.
 
 - id: orange-fe-deficiency
   kind: deficiency
@@ -91,7 +91,7 @@
     fr: Seules les nervures sont vertes. Le manganèse et le zinc laissent des bandes vertes autour.
   diseaseWarning:
     en: Waterlogged or diseased roots give the same yellowing. Check the drainage.
-    es: Las raíces encharcadas o enfermas dan el mismo amarilleo. Revise el drenaje.
+    es: Las raíces encharcadas o enfermas dan el mismo amarilleo. Revisa el drenaje.
     pt: Raízes encharcadas ou doentes dão o mesmo amarelecimento. Verifique a drenagem.
     fr: Des racines asphyxiées ou malades donnent le même jaunissement. Vérifiez le drainage.
 
@@ -121,12 +121,12 @@
     fr: Les feuilles sont petites. Avec le manganèse et le fer, leur taille est normale.
   diseaseWarning:
     en: Stubborn disease looks similar. Huanglongbing gives a mottle that differs on each side of the midrib. If you suspect huanglongbing, contact the plant-health service.
-    es: El stubborn se parece. El huanglongbing da un moteado distinto a cada lado del nervio central. Si sospecha de huanglongbing, avise al servicio de sanidad vegetal.
-    pt: O stubborn é parecido. O huanglongbing dá um mosqueado diferente de cada lado da nervura. Se suspeitar de huanglongbing, contacte os serviços fitossanitários.
-    fr: Le stubborn y ressemble. Le huanglongbing donne une marbrure différente de chaque côté de la nervure. En cas de suspicion de huanglongbing, contactez le service de la protection des végétaux.
+    es: El stubborn se parece. El huanglongbing da un moteado distinto a cada lado del nervio central. Si sospechas de huanglongbing, avisa al servicio de sanidad vegetal.
+    pt: O stubborn é parecido. O huanglongbing dá um mosqueado diferente de cada lado da nervura central. Se suspeitar de huanglongbing, contacte os serviços fitossanitários.
+    fr: Le stubborn y ressemble. Le huanglongbing donne une marbrure différente de chaque côté de la nervure centrale. En cas de suspicion de huanglongbing, contactez le service de la protection des végétaux.
   managementAdvice:
     en: Spray the spring flush when it is two-thirds grown.
-    es: Trate la brotación de primavera cuando alcance dos tercios de su tamaño.
+    es: Trata la brotación de primavera cuando alcance dos tercios de su tamaño.
     pt: Pulverize a rebentação de primavera quando atingir dois terços do tamanho.
     fr: Traitez la pousse de printemps aux deux tiers de sa taille.
 
@@ -143,7 +143,7 @@
   description:
     en: Full-size young leaves are pale green between broad dark bands along the veins.
     es: Las hojas jóvenes, de tamaño normal, son verde pálido entre bandas oscuras anchas junto a los nervios.
-    pt: As folhas jovens, de tamanho normal, são verde-pálido entre faixas escuras largas junto às nervuras.
+    pt: As folhas jovens, de tamanho normal, são verde-pálidas entre faixas escuras largas junto às nervuras.
     fr: Les jeunes feuilles, de taille normale, sont vert pâle entre de larges bandes sombres le long des nervures.
   favouringConditions:
     en: High soil pH.
@@ -176,7 +176,7 @@
     fr: Sol sableux.
   diagnosticCheck:
     en: Cut a fruit and look for a thin peel. Chloride burns the leaf tip instead.
-    es: Corte un fruto y compruebe si la corteza es fina. El cloruro, en cambio, quema el ápice de la hoja.
+    es: Corta un fruto y comprueba si la corteza es fina. El cloruro, en cambio, quema el ápice de la hoja.
     pt: Corte um fruto e veja se a casca é fina. O cloreto, pelo contrário, queima a ponta da folha.
     fr: 'Coupez un fruit : l’écorce est mince. Le chlorure, lui, brûle la pointe des feuilles.'
   diseaseWarning:
@@ -205,7 +205,7 @@
     fr: Eau de forage saline.
   diagnosticCheck:
     en: The underside is clean. Boron excess leaves gum dots there. Test the water.
-    es: El envés está limpio. El exceso de boro deja en él puntos de goma. Analice el agua.
+    es: El envés está limpio. El exceso de boro deja en él puntos de goma. Analiza el agua.
     pt: A página inferior está limpa. O excesso de boro deixa lá pontos de goma. Analise a água.
     fr: Le dessous est net. L’excès de bore y laisse des points de gomme. Analysez l’eau.
   diseaseWarning:
@@ -215,7 +215,7 @@
     fr: Le vent sec et le biuret de l’urée foliaire abîment aussi les pointes.
   managementAdvice:
     en: No fertiliser corrects this. Leach the root zone with good water, improve drainage and avoid fertilisers with chloride.
-    es: Ningún abono lo corrige. Lave la zona de raíces con agua de calidad, mejore el drenaje y evite los abonos con cloruro.
+    es: Ningún abono lo corrige. Lava la zona de raíces con agua de calidad, mejora el drenaje y evita los abonos con cloruro.
     pt: Nenhum adubo o corrige. Lave a zona das raízes com água de qualidade, melhore a drenagem e evite adubos com cloreto.
     fr: Aucun engrais n’y remédie. Lessivez la zone racinaire avec une eau de qualité, drainez et évitez les engrais chlorurés.
 
@@ -239,7 +239,7 @@
     fr: Irrigation avec des eaux usées traitées.
   diagnosticCheck:
     en: Turn the leaf over. Chloride leaves no brown gum dots.
-    es: Dé la vuelta a la hoja. El cloruro no deja puntos pardos de goma.
+    es: Da la vuelta a la hoja. El cloruro no deja puntos pardos de goma.
     pt: Vire a folha. O cloreto não deixa pontos castanhos de goma.
     fr: Retournez la feuille. Le chlorure ne laisse pas de points de gomme bruns.
   diseaseWarning:
@@ -249,6 +249,6 @@
     fr: Le biuret de l’urée foliaire jaunit aussi les pointes.
   managementAdvice:
     en: No fertiliser corrects this. Stop all boron and test the water. Change or blend the water if it is the source.
-    es: Ningún abono lo corrige. Suspenda el boro y analice el agua. Si es la causa, cámbiela o mézclela.
+    es: Ningún abono lo corrige. Suspende el boro y analiza el agua. Si es la causa, cámbiala o mézclala.
     pt: Nenhum adubo o corrige. Suspenda o boro e analise a água. Se for a causa, mude-a ou misture-a.
     fr: Aucun engrais n’y remédie. Cessez tout apport de bore et analysez l’eau. Si elle est en cause, changez-la ou diluez-la.

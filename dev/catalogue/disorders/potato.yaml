@@ -59,7 +59,7 @@
     fr: Le virus de l’enroulement et le rhizoctone enroulent aussi les feuilles, sur des pieds isolés.
   managementAdvice:
     en: Late applications do little. Place phosphate near the row at the start of the next crop.
-    es: Los aportes tardíos sirven de poco. Localice el fósforo junto a la línea al implantar el próximo cultivo.
+    es: Los aportes tardíos sirven de poco. Localiza el fósforo junto a la línea al implantar el próximo cultivo.
     pt: As aplicações tardias pouco adiantam. Localize o fósforo junto à linha ao instalar a próxima cultura.
     fr: Les apports tardifs sont peu efficaces. Localisez le phosphore près du rang à la prochaine implantation.
 
@@ -175,7 +175,7 @@
     fr: Chaleur et irrigation irrégulière.
   diagnosticCheck:
     en: Cut a few tubers. The flecks are scattered inside and the skin looks normal.
-    es: Corte varios tubérculos. Las manchas están dispersas por dentro y la piel parece normal.
+    es: Corta varios tubérculos. Las manchas están dispersas por dentro y la piel parece normal.
     pt: Corte alguns tubérculos. As manchas estão dispersas no interior e a pele parece normal.
     fr: Coupez quelques tubercules. Les taches sont dispersées dans la chair et la peau paraît saine.
   diseaseWarning:
@@ -185,7 +185,7 @@
     fr: Les virus rattle et mop-top laissent des arcs et anneaux bruns dans la chair.
   managementAdvice:
     en: Water evenly and supply calcium at tuber set.
-    es: Riegue con regularidad y aporte calcio al inicio de la tuberización.
+    es: Riega con regularidad y aporta calcio al inicio de la tuberización.
     pt: Regue com regularidade e aplique cálcio no início da tuberização.
     fr: Irriguez régulièrement et apportez du calcium à la tubérisation.
 
@@ -208,9 +208,9 @@
     fr: pH du sol inférieur à 5.
   diagnosticCheck:
     en: It starts low on the stem, in acid soil. Manganese deficiency starts at the top, at high pH.
-    es: Empieza en la parte baja del tallo, en suelo ácido. La carencia empieza arriba, con pH alto.
-    pt: Começa na base do caule, em solo ácido. A carência começa em cima, com pH alto.
-    fr: Elle débute en bas de tige, en sol acide. La carence débute en haut, à pH élevé.
+    es: Empieza en la parte baja del tallo, en suelo ácido. La carencia de manganeso empieza arriba, con pH alto.
+    pt: Começa na base do caule, em solo ácido. A carência de manganês começa em cima, com pH alto.
+    fr: Elle débute en bas de tige, en sol acide. La carence en manganèse débute en haut, à pH élevé.
   diseaseWarning:
     en: Potato virus Y also causes streaks and hanging leaves, on scattered plants.
     es: El virus Y también causa estrías y hojas colgantes, en plantas dispersas.
@@ -218,6 +218,6 @@
     fr: Le virus Y cause aussi stries et feuilles pendantes, sur des pieds isolés.
   managementAdvice:
     en: No fertiliser corrects this. Test the soil and lime it before the next crop.
-    es: Ningún abono lo corrige. Analice el suelo y encale antes del próximo cultivo.
+    es: Ningún abono lo corrige. Analiza el suelo y encala antes del próximo cultivo.
     pt: Nenhum adubo o corrige. Analise o solo e faça a calagem antes da próxima cultura.
     fr: Aucun engrais n’y remédie. Analysez le sol et chaulez avant la prochaine culture.

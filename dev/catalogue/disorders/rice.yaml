@@ -26,7 +26,7 @@
     fr: Les plus vieilles feuilles sont les plus pâles. Le soufre débute sur les plus jeunes.
   managementAdvice:
     en: Use urea or ammonium sulphate. Nitrate is lost from flooded soil.
-    es: Use urea o sulfato amónico. El nitrato se pierde en suelo inundado.
+    es: Usa urea o sulfato amónico. El nitrato se pierde en suelo inundado.
     pt: Use ureia ou sulfato de amónio. O nitrato perde-se em solo alagado.
     fr: Utilisez de l’urée ou du sulfate d’ammonium. Le nitrate se perd en sol inondé.
 
@@ -60,7 +60,7 @@
     fr: L’eau froide freine aussi la culture, surtout près de l’arrivée d’eau.
   managementAdvice:
     en: Work phosphate into the soil before flooding.
-    es: Incorpore el fósforo al suelo antes de inundar.
+    es: Incorpora el fósforo al suelo antes de inundar.
     pt: Incorpore o fósforo no solo antes do alagamento.
     fr: Enfouissez le phosphore avant la mise en eau.
 
@@ -91,7 +91,7 @@
     fr: Les dégâts suivent les bords. L’excès de fer bronze toute la largeur du limbe.
   diseaseWarning:
     en: Brown spot makes oval lesions. Bacterial blight dries the edges in wavy stripes. If you suspect bacterial blight, contact the plant-health service.
-    es: La helmintosporiosis forma lesiones ovales. El tizón bacteriano seca los bordes en franjas onduladas. Si sospecha de tizón bacteriano, avise al servicio de sanidad vegetal.
+    es: La helmintosporiosis forma lesiones ovales. El tizón bacteriano seca los bordes en franjas onduladas. Si sospechas de tizón bacteriano, avisa al servicio de sanidad vegetal.
     pt: A helmintosporiose forma lesões ovais. A bacteriose seca as margens em faixas onduladas. Se suspeitar de bacteriose, contacte os serviços fitossanitários.
     fr: L’helminthosporiose forme des taches ovales. La bactériose dessèche les bords en bandes ondulées. En cas de suspicion de bactériose, contactez le service de la protection des végétaux.
 
@@ -108,7 +108,7 @@
     en: The midrib is bleached at the base of new leaves. Older leaves have dusty brown blotches.
     es: El nervio central se blanquea en la base de las hojas nuevas. Las viejas tienen manchas pardas polvorientas.
     pt: A nervura central branqueia na base das folhas novas. As velhas têm manchas castanhas de aspeto poeirento.
-    fr: La nervure blanchit à la base des jeunes feuilles. Les plus âgées portent des taches brunes poudreuses.
+    fr: La nervure centrale blanchit à la base des jeunes feuilles. Les plus âgées portent des taches brunes poudreuses.
   favouringConditions:
     en: High pH and recently levelled land.
     es: pH alto y terreno recién nivelado.
@@ -116,9 +116,9 @@
     fr: pH élevé et parcelle récemment nivelée.
   diagnosticCheck:
     en: Look for the white midrib base, 2–4 weeks after flooding. Iron excess starts at the tip.
-    es: Busque la base blanca del nervio, 2–4 semanas tras inundar. El exceso de hierro empieza en la punta.
-    pt: Procure a base branca da nervura, 2–4 semanas após alagar. O excesso de ferro começa na ponta.
-    fr: Cherchez la base blanche de la nervure, 2–4 semaines après la mise en eau. L’excès de fer débute à la pointe.
+    es: Busca la base blanca del nervio central, 2–4 semanas tras inundar. El exceso de hierro empieza en la punta.
+    pt: Procure a base branca da nervura central, 2–4 semanas após alagar. O excesso de ferro começa na ponta.
+    fr: Cherchez la base blanche de la nervure centrale, 2–4 semaines après la mise en eau. L’excès de fer débute à la pointe.
   diseaseWarning:
     en: Brown spot makes oval lesions, and blast makes diamond-shaped ones.
     es: La helmintosporiosis forma lesiones ovales y la piricularia, romboidales.
@@ -126,7 +126,7 @@
     fr: L’helminthosporiose forme des taches ovales, la pyriculariose des taches en losange.
   managementAdvice:
     en: Drain the field for a few days as well as applying zinc.
-    es: Además de aportar zinc, seque la parcela unos días.
+    es: Además de aportar zinc, seca la parcela unos días.
     pt: Além de aplicar zinco, drene o canteiro durante uns dias.
     fr: En plus de l’apport de zinc, pratiquez un assec de quelques jours.
 
@@ -174,9 +174,9 @@
     fr: Sol acide en submersion permanente.
   diagnosticCheck:
     en: Pull up a plant and look for dark, coated roots. Zinc bleaches the midrib of new leaves.
-    es: Arranque una planta y busque raíces oscuras con costra. El zinc blanquea el nervio de las hojas nuevas.
-    pt: Arranque uma planta e procure raízes escuras com crosta. O zinco branqueia a nervura das folhas novas.
-    fr: 'Arrachez un pied : les racines sont sombres et gainées. Le zinc blanchit la nervure des jeunes feuilles.'
+    es: Arranca una planta y busca raíces oscuras con costra. El zinc blanquea el nervio central de las hojas nuevas.
+    pt: Arranque uma planta e procure raízes escuras com crosta. O zinco branqueia a nervura central das folhas novas.
+    fr: 'Arrachez un pied : les racines sont sombres et gainées. Le zinc blanchit la nervure centrale des jeunes feuilles.'
   diseaseWarning:
     en: Brown spot makes larger, oval lesions.
     es: La helmintosporiosis forma lesiones ovales más grandes.
@@ -184,7 +184,7 @@
     fr: L’helminthosporiose forme des taches ovales plus grandes.
   managementAdvice:
     en: No fertiliser corrects this. Drain the field for 7–10 days at tillering to air the soil.
-    es: Ningún abono lo corrige. Seque la parcela 7–10 días en el ahijado para airear el suelo.
+    es: Ningún abono lo corrige. Seca la parcela 7–10 días en el ahijado para airear el suelo.
     pt: Nenhum adubo o corrige. Drene o canteiro 7–10 dias no afilhamento para arejar o solo.
     fr: Aucun engrais n’y remédie. Pratiquez un assec de 7–10 jours au tallage pour aérer le sol.
 
@@ -207,7 +207,7 @@
     fr: Eau saumâtre d’estuaire.
   diagnosticCheck:
     en: The tips are white, not rusty as with potassium. Measure the conductivity of the flood water.
-    es: Las puntas son blancas, no de color óxido como con potasio. Mida la conductividad del agua.
+    es: Las puntas son blancas, no de color óxido como con potasio. Mide la conductividad del agua.
     pt: As pontas são brancas, não ferruginosas como no potássio. Meça a condutividade da água.
     fr: Les pointes sont blanches, et non rouille comme avec le potassium. Mesurez la conductivité de l’eau.
   diseaseWarning:
@@ -217,6 +217,6 @@
     fr: Herbicides et sécheresse dessèchent aussi les pointes.
   managementAdvice:
     en: No fertiliser corrects this. Flush the field with fresh water and keep it flowing.
-    es: Ningún abono lo corrige. Renueve el agua con agua dulce y manténgala en circulación.
+    es: Ningún abono lo corrige. Renueva el agua con agua dulce y mantenla en circulación.
     pt: Nenhum adubo o corrige. Renove a água com água doce e mantenha-a a circular.
     fr: Aucun engrais n’y remédie. Renouvelez la lame d’eau à l’eau douce et maintenez la circulation.

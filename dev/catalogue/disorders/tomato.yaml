@@ -30,7 +30,7 @@
     fr: Le coup de soleil est pâle, côté exposé. Le mildiou terrestre forme des anneaux au contact du sol.
   managementAdvice:
     en: Even out the irrigation first, then add calcium. Marked fruit does not recover.
-    es: Regularice primero el riego y después aporte calcio. Los frutos dañados no se recuperan.
+    es: Regulariza primero el riego y después aporta calcio. Los frutos dañados no se recuperan.
     pt: Regularize primeiro a rega e só depois aplique cálcio. Os frutos afetados não recuperam.
     fr: Régularisez d’abord l’irrigation, puis apportez du calcium. Les fruits atteints ne guérissent pas.
 
@@ -92,7 +92,7 @@
     fr: Elle débute en bas, avec de larges nervures vertes. Le fer débute en haut, avec un fin réseau.
   diseaseWarning:
     en: Tomato chlorosis virus looks almost the same. Check under the leaves for whitefly and mites.
-    es: El virus de la clorosis del tomate es casi idéntico. Busque mosca blanca y ácaros en el envés.
+    es: El virus de la clorosis del tomate es casi idéntico. Busca mosca blanca y ácaros en el envés.
     pt: O vírus da clorose do tomateiro é quase igual. Procure mosca-branca e ácaros na página inferior.
     fr: Le virus de la chlorose de la tomate est presque identique. Cherchez aleurodes et acariens sous les feuilles.
 
@@ -203,11 +203,11 @@
     fr: Eau d’irrigation saline et mauvais drainage.
   diagnosticCheck:
     en: Potassium deficiency looks very similar. Measure the water’s conductivity, and chloride and sodium in the leaves.
-    es: La carencia de potasio se parece mucho. Mida la conductividad del agua, y el cloruro y el sodio en hoja.
+    es: La carencia de potasio se parece mucho. Mide la conductividad del agua, y el cloruro y el sodio en hoja.
     pt: A carência de potássio é muito parecida. Meça a condutividade da água, e o cloreto e o sódio nas folhas.
     fr: La carence en potassium y ressemble beaucoup. Mesurez la conductivité de l’eau, puis chlorure et sodium dans les feuilles.
   managementAdvice:
     en: No fertiliser corrects this. Leach the root zone with good water, improve drainage and avoid fertilisers with chloride.
-    es: Ningún abono lo corrige. Lave la zona de raíces con agua de calidad, mejore el drenaje y evite los abonos con cloruro.
+    es: Ningún abono lo corrige. Lava la zona de raíces con agua de calidad, mejora el drenaje y evita los abonos con cloruro.
     pt: Nenhum adubo o corrige. Lave a zona das raízes com água de qualidade, melhore a drenagem e evite adubos com cloreto.
     fr: Aucun engrais n’y remédie. Lessivez la zone racinaire avec une eau de qualité, drainez et évitez les engrais chlorurés.

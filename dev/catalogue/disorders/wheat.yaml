@@ -87,7 +87,7 @@
     fr: Le froid et la jaunisse nanisante rougissent aussi les feuilles.
   managementAdvice:
     en: Late applications do little. Place phosphate near the row at the start of the next crop.
-    es: Los aportes tardíos sirven de poco. Localice el fósforo junto a la línea al implantar el próximo cultivo.
+    es: Los aportes tardíos sirven de poco. Localiza el fósforo junto a la línea al implantar el próximo cultivo.
     pt: As aplicações tardias pouco adiantam. Localize o fósforo junto à linha ao instalar a próxima cultura.
     fr: Les apports tardifs sont peu efficaces. Localisez le phosphore près du rang à la prochaine implantation.
 
@@ -212,6 +212,6 @@
     fr: Les taches fongiques y ressemblent, mais gagnent tout le limbe.
   managementAdvice:
     en: No fertiliser corrects this. Apply no boron and sow a tolerant variety.
-    es: Ningún abono lo corrige. No aporte boro y siembre una variedad tolerante.
+    es: Ningún abono lo corrige. No aportes boro y siembra una variedad tolerante.
     pt: Nenhum adubo o corrige. Não aplique boro e semeie uma variedade tolerante.
     fr: Aucun engrais n’y remédie. N’apportez pas de bore et semez une variété tolérante.

@@ -45,7 +45,7 @@
       endMonth: 6
       timing:
         en: During shoot growth
-        es: Durante la brotación
+        es: Durante el crecimiento de los brotes
         pt: Durante o crescimento dos ramos
         fr: Pendant la pousse
     - season: autumn
@@ -81,7 +81,7 @@
         fr: Chaque semaine
       note:
         en: Deduct the nitrate in well water.
-        es: Descuente el nitrato del agua de pozo.
+        es: Descuenta el nitrato del agua de pozo.
         pt: Desconte o nitrato da água do furo.
         fr: Déduire les nitrates de l’eau du forage.
     - season: spring
@@ -108,7 +108,7 @@
       isConditional: true
       timing:
         en: During shoot growth
-        es: Durante la brotación
+        es: Durante el crecimiento de los brotes
         pt: Durante o crescimento dos ramos
         fr: Pendant la pousse
       note:
@@ -180,7 +180,7 @@
       isConditional: true
       timing:
         en: During shoot growth
-        es: Durante la brotación
+        es: Durante el crecimiento de los brotes
         pt: Durante o crescimento dos ramos
         fr: Pendant la pousse
       note:
@@ -252,7 +252,7 @@
       endMonth: 6
       timing:
         en: 10 leaves to tasselling
-        es: De 10 hojas a floración
+        es: De 10 hojas a floración masculina
         pt: Das 10 folhas ao embandeiramento
         fr: De 10 feuilles à la floraison mâle
 
@@ -298,7 +298,7 @@
         fr: À la montaison
       note:
         en: Skip in a drought.
-        es: Omítalo en caso de sequía.
+        es: Omítelo en caso de sequía.
         pt: Não aplique em caso de seca.
         fr: À supprimer en cas de sécheresse.
 
@@ -393,7 +393,7 @@
         fr: Chaque semaine
       note:
         en: Deduct the nitrate in well water.
-        es: Descuente el nitrato del agua de pozo.
+        es: Descuenta el nitrato del agua de pozo.
         pt: Desconte o nitrato da água do furo.
         fr: Déduire les nitrates de l’eau du forage.
     - season: spring
@@ -424,7 +424,7 @@
         fr: Chaque semaine pendant le grossissement
       note:
         en: Stop 3 weeks before harvest.
-        es: Termine 3 semanas antes de la cosecha.
+        es: Termina 3 semanas antes de la cosecha.
         pt: Pare 3 semanas antes da colheita.
         fr: Arrêter 3 semaines avant la récolte.
 
@@ -447,7 +447,7 @@
         fr: Chaque semaine
       note:
         en: Deduct the nitrate in well water.
-        es: Descuente el nitrato del agua de pozo.
+        es: Descuenta el nitrato del agua de pozo.
         pt: Desconte o nitrato da água do furo.
         fr: Déduire les nitrates de l’eau du forage.
     - season: spring
@@ -499,7 +499,7 @@
       endMonth: 5
       timing:
         en: During shoot growth
-        es: Durante la brotación
+        es: Durante el crecimiento de los brotes
         pt: Durante o crescimento dos ramos
         fr: Pendant la pousse
     - season: summer
@@ -547,7 +547,7 @@
         fr: Chaque semaine
       note:
         en: Deduct the nitrate in well water.
-        es: Descuente el nitrato del agua de pozo.
+        es: Descuenta el nitrato del agua de pozo.
         pt: Desconte o nitrato da água do furo.
         fr: Déduire les nitrates de l’eau du forage.
     - season: spring
@@ -573,7 +573,7 @@
       endMonth: 4
       timing:
         en: During shoot growth
-        es: Durante la brotación
+        es: Durante el crecimiento de los brotes
         pt: Durante o crescimento dos ramos
         fr: Pendant la pousse
     - season: spring
@@ -587,7 +587,7 @@
       isConditional: true
       timing:
         en: During shoot growth
-        es: Durante la brotación
+        es: Durante el crecimiento de los brotes
         pt: Durante o crescimento dos ramos
         fr: Pendant la pousse
       note:

@@ -99,7 +99,7 @@
       isConditional: true
       timing:
         en: During shoot growth
-        es: Durante la brotación
+        es: Durante el crecimiento de los brotes
         pt: Durante o crescimento dos ramos
         fr: Pendant la pousse
       note:
@@ -172,7 +172,7 @@
       endMonth: 7
       timing:
         en: 10 leaves to tasselling
-        es: De 10 hojas a floración
+        es: De 10 hojas a floración masculina
         pt: Das 10 folhas ao embandeiramento
         fr: De 10 feuilles à la floraison mâle
 
@@ -218,7 +218,7 @@
         fr: À la montaison
       note:
         en: Skip in a drought.
-        es: Omítalo en caso de sequía.
+        es: Omítelo en caso de sequía.
         pt: Não aplique em caso de seca.
         fr: À supprimer en cas de sécheresse.
 
@@ -358,7 +358,7 @@
       isConditional: true
       timing:
         en: During shoot growth
-        es: Durante la brotación
+        es: Durante el crecimiento de los brotes
         pt: Durante o crescimento dos ramos
         fr: Pendant la pousse
       note:
@@ -420,7 +420,7 @@
       endMonth: 5
       timing:
         en: During shoot growth
-        es: Durante la brotación
+        es: Durante el crecimiento de los brotes
         pt: Durante o crescimento dos ramos
         fr: Pendant la pousse
     - season: autumn

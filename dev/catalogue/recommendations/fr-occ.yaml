@@ -229,7 +229,7 @@
         fr: Au tallage
       note:
         en: Adjust after a late-winter soil nitrogen test.
-        es: Ajuste según el análisis de nitrógeno a la salida del invierno.
+        es: Ajusta según el análisis de nitrógeno del suelo a la salida del invierno.
         pt: Ajuste após análise do azoto do solo no fim do inverno.
         fr: Ajuster selon le reliquat de sortie d’hiver.
     - season: spring
@@ -254,7 +254,7 @@
       timing:
         en: At flag leaf
         es: En hoja bandera
-        pt: À folha bandeira
+        pt: À folha-bandeira
         fr: À la dernière feuille
 
 - cropId: potato
@@ -386,7 +386,7 @@
         fr: Chaque semaine pendant le grossissement
       note:
         en: Stop 3 weeks before harvest.
-        es: Termine 3 semanas antes de la cosecha.
+        es: Termina 3 semanas antes de la cosecha.
         pt: Pare 3 semanas antes da colheita.
         fr: Arrêter 3 semaines avant la récolte.
 
@@ -430,7 +430,7 @@
       isConditional: true
       timing:
         en: During shoot growth
-        es: Durante la brotación
+        es: Durante el crecimiento de los brotes
         pt: Durante o crescimento dos ramos
         fr: Pendant la pousse
       note:

@@ -45,7 +45,7 @@
       endMonth: 6
       timing:
         en: During shoot growth
-        es: Durante la brotación
+        es: Durante el crecimiento de los brotes
         pt: Durante o crescimento dos ramos
         fr: Pendant la pousse
     - season: autumn
@@ -231,7 +231,7 @@
       endMonth: 7
       timing:
         en: 10 leaves to tasselling
-        es: De 10 hojas a floración
+        es: De 10 hojas a floración masculina
         pt: Das 10 folhas ao embandeiramento
         fr: De 10 feuilles à la floraison mâle
 
@@ -277,7 +277,7 @@
         fr: À la montaison
       note:
         en: Skip in a drought.
-        es: Omítalo en caso de sequía.
+        es: Omítelo en caso de sequía.
         pt: Não aplique em caso de seca.
         fr: À supprimer en cas de sécheresse.
 
@@ -393,7 +393,7 @@
         fr: Chaque semaine pendant le grossissement
       note:
         en: Stop 3 weeks before harvest.
-        es: Termine 3 semanas antes de la cosecha.
+        es: Termina 3 semanas antes de la cosecha.
         pt: Pare 3 semanas antes da colheita.
         fr: Arrêter 3 semaines avant la récolte.
 
@@ -451,7 +451,7 @@
       isConditional: true
       timing:
         en: During shoot growth
-        es: Durante la brotación
+        es: Durante el crecimiento de los brotes
         pt: Durante o crescimento dos ramos
         fr: Pendant la pousse
       note:

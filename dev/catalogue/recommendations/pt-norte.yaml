@@ -18,7 +18,7 @@
         fr: Avant une pluie
       note:
         en: Lime acid soil first.
-        es: Encale antes si el suelo es ácido.
+        es: Encala antes si el suelo es ácido.
         pt: Faça primeiro a calagem se o solo for ácido.
         fr: Chauler d’abord si le sol est acide.
     - season: spring
@@ -50,7 +50,7 @@
       endMonth: 6
       timing:
         en: During shoot growth
-        es: Durante la brotación
+        es: Durante el crecimiento de los brotes
         pt: Durante o crescimento dos ramos
         fr: Pendant la pousse
     - season: autumn
@@ -85,7 +85,7 @@
         fr: À la chute des feuilles
       note:
         en: Lime acid soil first.
-        es: Encale antes si el suelo es ácido.
+        es: Encala antes si el suelo es ácido.
         pt: Faça primeiro a calagem se o solo for ácido.
         fr: Chauler d’abord si le sol est acide.
     - season: autumn
@@ -176,7 +176,7 @@
         fr: Au semis
       note:
         en: Lime acid soil first.
-        es: Encale antes si el suelo es ácido.
+        es: Encala antes si el suelo es ácido.
         pt: Faça primeiro a calagem se o solo for ácido.
         fr: Chauler d’abord si le sol est acide.
     - season: summer
@@ -193,7 +193,7 @@
         fr: Au stade 6–8 feuilles, puis irriguer
       note:
         en: Deduct the nitrogen in any slurry.
-        es: Descuente el nitrógeno del purín.
+        es: Descuenta el nitrógeno del purín.
         pt: Desconte o azoto do chorume.
         fr: Déduire l’azote du lisier.
     - season: summer
@@ -206,7 +206,7 @@
       endMonth: 7
       timing:
         en: 10 leaves to tasselling
-        es: De 10 hojas a floración
+        es: De 10 hojas a floración masculina
         pt: Das 10 folhas ao embandeiramento
         fr: De 10 feuilles à la floraison mâle
 
@@ -228,7 +228,7 @@
         fr: Au semis
       note:
         en: Lime acid soil first.
-        es: Encale antes si el suelo es ácido.
+        es: Encala antes si el suelo es ácido.
         pt: Faça primeiro a calagem se o solo for ácido.
         fr: Chauler d’abord si le sol est acide.
     - season: winter
@@ -257,7 +257,7 @@
         fr: À la montaison
       note:
         en: Skip in a drought.
-        es: Omítalo en caso de sequía.
+        es: Omítelo en caso de sequía.
         pt: Não aplique em caso de seca.
         fr: À supprimer en cas de sécheresse.
 
@@ -332,7 +332,7 @@
         fr: Après le débourrement
       note:
         en: Lime acid soil first.
-        es: Encale antes si el suelo es ácido.
+        es: Encala antes si el suelo es ácido.
         pt: Faça primeiro a calagem se o solo for ácido.
         fr: Chauler d’abord si le sol est acide.
     - season: spring
@@ -426,7 +426,7 @@
         fr: À la floraison
       note:
         en: Lime acid soil first.
-        es: Encale antes si el suelo es ácido.
+        es: Encala antes si el suelo es ácido.
         pt: Faça primeiro a calagem se o solo for ácido.
         fr: Chauler d’abord si le sol est acide.
     - season: spring
@@ -443,7 +443,7 @@
         fr: Avant une pluie
       note:
         en: Skip in a drought.
-        es: Omítalo en caso de sequía.
+        es: Omítelo en caso de sequía.
         pt: Não aplique em caso de seca.
         fr: À supprimer en cas de sécheresse.
     - season: autumn

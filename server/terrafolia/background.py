@@ -12,7 +12,7 @@ from arq.worker import Function, Worker, func
 from redis.exceptions import RedisError
 
 from terrafolia.adapters.interfaces import Adapters
-from terrafolia.alerts.jobs import ALERT_JOBS
+from terrafolia.alerts.jobs import RECORD_ALERTS_JOB
 from terrafolia.core.columns import get_current_time
 from terrafolia.core.errors import DATABASE_UNAVAILABLE_ERRORS
 from terrafolia.core.job_queue import get_queue_name
@@ -37,7 +37,7 @@ WORKER_JOBS: list[Job] = [
     ASSIGN_PENDING_REQUESTS_JOB,
     PURGE_DELETED_CONVERSATIONS_JOB,
     PURGE_UNUSED_UPLOADS_JOB,
-    *ALERT_JOBS,
+    RECORD_ALERTS_JOB,
     *PUSH_JOBS,
     DELIVER_MAIL_JOB,
 ]

@@ -184,8 +184,8 @@ def create_tables() -> None:
             name="nutrient_code_and_element_must_be_chemical_symbols",
         ),
         sa.CheckConstraint(
-            "element_factor > 0 AND element_factor <= 1",
-            name="nutrient_element_factor_must_be_above_0_up_to_1",
+            "element_factor BETWEEN 0.01 AND 1",
+            name="nutrient_element_factor_must_be_0.01_to_1",
         ),
         sa.CheckConstraint("has_english(name)", name="nutrient_name_needs_english"),
         sa.CheckConstraint("has_known_languages(name)", name="nutrient_name_has_unknown_language"),
@@ -238,8 +238,8 @@ def create_tables() -> None:
         sa.Column("extraction_kg_per_t", sa.Float(), nullable=True),
         sa.CheckConstraint("nutrient <> 'salinity'", name="crop_nutrient_cannot_be_salinity"),
         sa.CheckConstraint(
-            "extraction_kg_per_t > 0 AND extraction_kg_per_t <= 1000",
-            name="crop_nutrient_extraction_kg_per_t_must_be_above_0_up_to_1000",
+            "extraction_kg_per_t BETWEEN 0.0001 AND 1000",
+            name="crop_nutrient_extraction_kg_per_t_must_be_0.0001_to_1000",
         ),
         sa.CheckConstraint("has_english(role)", name="crop_nutrient_role_needs_english"),
         sa.CheckConstraint(
@@ -336,8 +336,8 @@ def create_tables() -> None:
             name="product_pack_size_and_pack_unit_must_be_set_together",
         ),
         sa.CheckConstraint(
-            "density_kg_per_l > 0 AND density_kg_per_l <= 3",
-            name="product_density_kg_per_l_must_be_above_0_up_to_3",
+            "density_kg_per_l BETWEEN 0.1 AND 3",
+            name="product_density_kg_per_l_must_be_0.1_to_3",
         ),
         sa.CheckConstraint(
             "has_english(characteristics)", name="product_characteristics_needs_english"
@@ -359,8 +359,8 @@ def create_tables() -> None:
             "is_link(image_url)", name="product_image_url_must_be_http_or_stored_file"
         ),
         sa.CheckConstraint(
-            "pack_size > 0 AND pack_size <= 100000",
-            name="product_pack_size_must_be_above_0_up_to_100000",
+            "pack_size BETWEEN 0.001 AND 100000",
+            name="product_pack_size_must_be_0.001_to_100000",
         ),
         sa.PrimaryKeyConstraint("id"),
     )
@@ -371,8 +371,8 @@ def create_tables() -> None:
         sa.Column("percent", sa.Float(), nullable=False),
         sa.CheckConstraint("nutrient <> 'salinity'", name="product_nutrient_cannot_be_salinity"),
         sa.CheckConstraint(
-            "percent > 0 AND percent <= 100",
-            name="product_nutrient_percent_must_be_above_0_up_to_100",
+            "percent BETWEEN 0.0001 AND 100",
+            name="product_nutrient_percent_must_be_0.0001_to_100",
         ),
         sa.ForeignKeyConstraint(
             ["nutrient"],
@@ -553,8 +553,8 @@ def create_tables() -> None:
             name="recommendation_row_months_must_be_set_together",
         ),
         sa.CheckConstraint(
-            "application_count > 0 AND application_count <= 365",
-            name="recommendation_row_application_count_must_be_above_0_up_to_365",
+            "application_count BETWEEN 1 AND 365",
+            name="recommendation_row_application_count_must_be_1_to_365",
         ),
         sa.CheckConstraint("has_english(note)", name="recommendation_row_note_needs_english"),
         sa.CheckConstraint("has_english(timing)", name="recommendation_row_timing_needs_english"),
@@ -571,12 +571,12 @@ def create_tables() -> None:
             "has_text_values(timing)", name="recommendation_row_timing_must_map_to_text"
         ),
         sa.CheckConstraint(
-            "rate > 0 AND rate <= 100000",
-            name="recommendation_row_rate_must_be_above_0_up_to_100000",
+            "rate BETWEEN 0.001 AND 100000",
+            name="recommendation_row_rate_must_be_0.001_to_100000",
         ),
         sa.CheckConstraint(
-            "spray_volume_l_per_ha > 0 AND spray_volume_l_per_ha <= 10000",
-            name="recommendation_row_spray_volume_must_be_above_0_up_to_10000",
+            "spray_volume_l_per_ha BETWEEN 1 AND 10000",
+            name="recommendation_row_spray_volume_l_per_ha_must_be_1_to_10000",
         ),
         sa.CheckConstraint(
             "start_month BETWEEN 1 AND 12 AND end_month BETWEEN 1 AND 12",
@@ -887,8 +887,8 @@ def create_tables() -> None:
             "is_link(file_url)", name="document_file_url_must_be_http_or_stored_file"
         ),
         sa.CheckConstraint(
-            "size_kb > 0 AND size_kb <= 1000000",
-            name="document_size_kb_must_be_above_0_up_to_1000000",
+            "size_kb BETWEEN 1 AND 1000000",
+            name="document_size_kb_must_be_1_to_1000000",
         ),
         sa.ForeignKeyConstraint(
             ["analysis_type_id"],

@@ -20,7 +20,7 @@ CurrentUser = Annotated[UserAccount, Depends(get_current_user)]
 
 
 async def get_detached_user(token: BearerToken, runtime: RuntimeDependency) -> UserAccount:
-    async with runtime.open_transaction() as session:
+    async with runtime.open_autocommit_session() as session:
         return await authenticate_token(session, runtime.settings, token)
 
 

@@ -2,6 +2,7 @@
 
 from uuid import UUID
 
+from sqlalchemy import bindparam
 from sqlalchemy.orm import Mapped
 from sqlmodel import col, delete, select
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -9,16 +10,25 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from terrafolia.accounts.favourite_models import FavouriteCrop, FavouriteProduct
 from terrafolia.catalogue.crop_models import Crop
 from terrafolia.catalogue.product_models import Product
+from terrafolia.core.rows import build_id_array
+
+FAVOURITE_IDS_QUERY = select(
+    build_id_array(
+        col(FavouriteCrop.crop_id),
+        col(FavouriteCrop.user_id) == bindparam("user_id"),
+        col(FavouriteCrop.sort_order),
+    ),
+    build_id_array(
+        col(FavouriteProduct.product_id),
+        col(FavouriteProduct.user_id) == bindparam("user_id"),
+        col(FavouriteProduct.sort_order),
+    ),
+)
 
 
-async def list_favourite_crop_ids(session: AsyncSession, user_id: UUID) -> list[str]:
-    query = select(FavouriteCrop.crop_id).where(FavouriteCrop.user_id == user_id)
-    return list(await session.exec(query.order_by(col(FavouriteCrop.sort_order))))
-
-
-async def list_favourite_product_ids(session: AsyncSession, user_id: UUID) -> list[str]:
-    query = select(FavouriteProduct.product_id).where(FavouriteProduct.user_id == user_id)
-    return list(await session.exec(query.order_by(col(FavouriteProduct.sort_order))))
+async def list_favourite_ids(session: AsyncSession, user_id: UUID) -> tuple[list[str], list[str]]:
+    """Return the crop ids and the product ids."""
+    return (await session.exec(FAVOURITE_IDS_QUERY, params={"user_id": user_id})).one()
 
 
 async def filter_existing_ids(

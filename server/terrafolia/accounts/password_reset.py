@@ -68,7 +68,7 @@ async def issue_reset_code(runtime: Runtime, email: str) -> None:
         await queue_mail(runtime, session, mail)
 
 
-async def spend_attempt(session: AsyncSession, user_id: UUID) -> str | None:
+async def record_attempt(session: AsyncSession, user_id: UUID) -> str | None:
     """Count one attempt and return the code's hash, or None when no usable code exists."""
     result = await session.exec(
         update(PasswordReset)
@@ -88,7 +88,7 @@ async def reset_password(runtime: Runtime, request: ConfirmPasswordResetRequest)
     # The attempt commits before the comparison, so a failure cannot roll it back.
     async with runtime.open_transaction() as session:
         user = await find_user_by_email(session, request.email)
-        expected_hash = await spend_attempt(session, user.id) if user else None
+        expected_hash = await record_attempt(session, user.id) if user else None
     actual_hash = hash_code(runtime.settings, request.code)
     if user is None or not hmac.compare_digest(expected_hash or "", actual_hash):
         raise InvalidCodeError

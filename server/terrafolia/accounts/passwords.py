@@ -5,10 +5,12 @@ from concurrent.futures import ThreadPoolExecutor
 
 from pwdlib import PasswordHash
 from pwdlib.exceptions import UnknownHashError
+from pwdlib.hashers.argon2 import Argon2Hasher
 
-# A hash allocates 64 MB and already uses four cores, so each process computes one at a time.
+# One hash at a time, so that a burst of sign-ins cannot exhaust a process's memory or the cores.
 hashing_executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="argon2")
-password_hasher = PasswordHash.recommended()
+# OWASP's Argon2id parameters (Password Storage Cheat Sheet): 19 MiB, 2 passes, 1 lane.
+password_hasher = PasswordHash([Argon2Hasher(memory_cost=19 * 1024, time_cost=2, parallelism=1)])
 
 
 async def hash_password(password: str) -> str:

@@ -1,8 +1,9 @@
 """Reads and updates the profile."""
 
 from http import HTTPStatus
+from typing import NamedTuple
 
-from sqlmodel import col, func, select, update
+from sqlmodel import col, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from terrafolia.accounts import favourites
@@ -11,8 +12,10 @@ from terrafolia.accounts.schemas import UpdateProfileRequest, UserResponse
 from terrafolia.accounts.sessions import lock_account
 from terrafolia.core.columns import get_current_time
 from terrafolia.core.errors import ApiError
+from terrafolia.core.locks import acquire_advisory_lock
 from terrafolia.core.runtime import Runtime
 from terrafolia.regions.cells import get_cell_id
+from terrafolia.regions.locks import lock_region
 from terrafolia.regions.region_index import RegionIndex
 from terrafolia.regions.service import get_region_index
 
@@ -20,38 +23,64 @@ COPIED_FIELDS = {"name", "profession", "language", "is_location_manual"}
 LOCATION_FIELDS = {"lat", "lon", "region_id"}
 
 
+class Location(NamedTuple):
+    """Every location column, so that no part of the previous location remains."""
+
+    lat: float | None
+    lon: float | None
+    region_id: str | None
+    is_location_manual: bool = False
+    place_name: str | None = None
+
+
+class RegionNotFoundError(ApiError):
+    def __init__(self, region_id: str) -> None:
+        super().__init__(
+            HTTPStatus.NOT_FOUND, "region_not_found", f"Region {region_id} does not exist"
+        )
+
+
 async def build_user_response(session: AsyncSession, user: UserAccount) -> UserResponse:
     cell_id = None if user.lat is None or user.lon is None else get_cell_id(user.lat, user.lon)
+    crop_ids, product_ids = await favourites.list_favourite_ids(session, user.id)
     derived_fields = {
         "weather_cell_id": cell_id,
-        "favourite_crop_ids": await favourites.list_favourite_crop_ids(session, user.id),
-        "favourite_product_ids": await favourites.list_favourite_product_ids(session, user.id),
+        "favourite_crop_ids": crop_ids,
+        "favourite_product_ids": product_ids,
     }
     return UserResponse.model_validate(user.model_dump() | derived_fields)
 
 
-def replace_location(
-    region_index: RegionIndex, user: UserAccount, changes: UpdateProfileRequest
-) -> None:
-    """Set the whole location, so that no part of the previous one remains."""
+def resolve_location(region_index: RegionIndex, changes: UpdateProfileRequest) -> Location:
     lat, lon, region_id = changes.lat, changes.lon, changes.region_id
     if region_id is not None:
         region = region_index.regions_by_id.get(region_id)
         if region is None:
-            raise ApiError(HTTPStatus.NOT_FOUND, "region_not_found", "regionId does not exist")
+            raise RegionNotFoundError(region_id)
         if lat is None:
-            lat, lon = region.interior_point.y, region.interior_point.x
+            point = region.interior_point
+            return Location(point.y, point.x, region_id, is_location_manual=True)
     elif lat is not None and lon is not None and "region_id" not in changes.model_fields_set:
         region_id = region_index.match_position(lat, lon).region_id
-    user.lat, user.lon, user.region_id = lat, lon, region_id
-    user.place_name = None
-    user.is_location_manual = changes.lat is None and region_id is not None
+    return Location(lat, lon, region_id)
+
+
+async def lock_new_location(
+    runtime: Runtime, session: AsyncSession, changes: UpdateProfileRequest
+) -> Location | None:
+    """Return None when `changes` keeps the location."""
+    if not changes.model_fields_set & LOCATION_FIELDS:
+        return None
+    location = resolve_location(await get_region_index(runtime), changes)
+    if location.region_id is not None and not await lock_region(session, location.region_id):
+        raise RegionNotFoundError(location.region_id)
+    return location
 
 
 async def assign_push_token(session: AsyncSession, user: UserAccount, token: str | None) -> None:
     """A token identifies a device, so it belongs to the account that last signed in there."""
     if token is not None:
-        await session.exec(select(func.pg_advisory_xact_lock(func.hashtext(token))))
+        await acquire_advisory_lock(session, f"push_token:{token}")
         await session.exec(
             update(UserAccount)
             .where(col(UserAccount.push_token) == token, col(UserAccount.id) != user.id)
@@ -64,10 +93,10 @@ async def apply_profile_changes(
     runtime: Runtime, session: AsyncSession, user: UserAccount, changes: UpdateProfileRequest
 ) -> UserResponse:
     given_fields = changes.model_fields_set
-    region_index = await get_region_index(runtime) if given_fields & LOCATION_FIELDS else None
+    location = await lock_new_location(runtime, session, changes)
     user = await lock_account(session, user)
-    if region_index is not None:
-        replace_location(region_index, user, changes)
+    if location is not None:
+        user.sqlmodel_update(location._asdict())
     if "place_name" in given_fields:
         user.place_name = changes.place_name
     user.sqlmodel_update(changes.model_dump(include=COPIED_FIELDS, exclude_none=True))

@@ -1,7 +1,8 @@
-"""Session tokens."""
+"""Signed tokens, which incrementing the account's `token_version` revokes."""
 
-from datetime import timedelta
+from datetime import datetime, timedelta
 from http import HTTPStatus
+from typing import Any, NamedTuple
 from uuid import UUID
 
 import jwt
@@ -15,6 +16,11 @@ from terrafolia.core.settings import Settings
 ALGORITHM = "HS256"
 SESSION_AUDIENCE = "session"
 SESSION_LIFETIME = timedelta(days=90)
+
+
+class VerifiedToken(NamedTuple):
+    user: UserAccount
+    claims: dict[str, Any]
 
 
 class InvalidSessionError(ApiError):
@@ -31,25 +37,34 @@ def load_signing_key(settings: Settings) -> jwt.Key:
     return jwt.Key.load(settings.secret_key.get_secret_value(), ALGORITHM)
 
 
+def encode_token(
+    settings: Settings, user: UserAccount, audience: str, expires_at: datetime, **extra_claims: str
+) -> str:
+    claims = {"sub": str(user.id), "aud": audience, "ver": user.token_version, "exp": expires_at}
+    return jwt.encode(claims | extra_claims, load_signing_key(settings), ALGORITHM)
+
+
+async def verify_token(
+    session: AsyncSession, settings: Settings, token: str, audience: str
+) -> VerifiedToken | None:
+    """Return None when `token` is invalid, expired or revoked, or its account was deleted."""
+    try:
+        claims = jwt.decode(token, load_signing_key(settings), [ALGORITHM], audience=audience)
+    except jwt.InvalidTokenError:
+        return None
+    user = await session.get(UserAccount, UUID(claims["sub"]))
+    if user is None or user.token_version != claims["ver"]:
+        return None
+    return VerifiedToken(user, claims)
+
+
 def issue_session_token(settings: Settings, user: UserAccount) -> str:
-    claims = {
-        "sub": str(user.id),
-        "aud": SESSION_AUDIENCE,
-        "ver": user.token_version,
-        "exp": get_current_time() + SESSION_LIFETIME,
-    }
-    return jwt.encode(claims, load_signing_key(settings), ALGORITHM)
+    return encode_token(settings, user, SESSION_AUDIENCE, get_current_time() + SESSION_LIFETIME)
 
 
 async def authenticate_token(session: AsyncSession, settings: Settings, token: str) -> UserAccount:
-    """Return the owner of `token`, or raise InvalidSessionError."""
-    try:
-        claims = jwt.decode(
-            token, load_signing_key(settings), [ALGORITHM], audience=SESSION_AUDIENCE
-        )
-    except jwt.InvalidTokenError as error:
-        raise InvalidSessionError from error
-    user = await session.get(UserAccount, UUID(claims["sub"]))
-    if user is None or user.token_version != claims["ver"]:
+    """Return the owner of the session `token`, or raise InvalidSessionError."""
+    verified_token = await verify_token(session, settings, token, SESSION_AUDIENCE)
+    if verified_token is None:
         raise InvalidSessionError
-    return user
+    return verified_token.user

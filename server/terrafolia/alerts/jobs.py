@@ -14,4 +14,4 @@ async def record_alerts(runtime: Runtime) -> None:
         request_delivery(session, runtime.job_queue)
 
 
-ALERT_JOBS = [Job(record_alerts, interval_seconds=15)]
+RECORD_ALERTS_JOB = Job(record_alerts, interval_seconds=15)

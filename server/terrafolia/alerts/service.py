@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, func
+from sqlalchemy import and_, bindparam, func
 from sqlmodel import col, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -10,42 +10,29 @@ from terrafolia.accounts.models import UserAccount
 from terrafolia.alerts.audience import build_audience_condition
 from terrafolia.alerts.models import Alert
 from terrafolia.alerts.schemas import AlertPageResponse, AlertResponse
-from terrafolia.news.models import NewsItem
-from terrafolia.news.service import NEWS_CURSORS, build_news_responses, limit_to_page
+from terrafolia.news.schemas import NewsItemResponse
+from terrafolia.news.service import PUBLISHED_ITEMS_QUERY, fetch_news_rows
 
-# Built once, because constructing the subqueries is slow.
-IS_IN_AUDIENCE = build_audience_condition(col(Alert.news_item_id))
-
-
-def build_visibility_condition(user_id: UUID) -> ColumnElement[bool]:
-    return and_(
-        col(Alert.user_id) == user_id,
-        col(UserAccount.id) == Alert.user_id,
-        IS_IN_AUDIENCE,
-    )
-
-
-async def count_unread_alerts(session: AsyncSession, user_id: UUID) -> int:
-    statement = select(func.count()).where(
-        build_visibility_condition(user_id), col(Alert.read_at).is_(None)
-    )
-    return (await session.exec(statement)).one()
+IS_VISIBLE = and_(
+    col(Alert.user_id) == bindparam("user_id"),
+    col(UserAccount.id) == Alert.user_id,
+    build_audience_condition(col(Alert.news_item_id)),
+)
+ALERTS_QUERY = PUBLISHED_ITEMS_QUERY.add_columns(col(Alert.read_at)).where(IS_VISIBLE)
+UNREAD_COUNT_QUERY = select(func.count()).where(IS_VISIBLE, col(Alert.read_at).is_(None))
 
 
 async def fetch_alert_page(
     session: AsyncSession, user_id: UUID, cursor: str | None, limit: int
 ) -> AlertPageResponse:
-    statement = select(NewsItem, Alert).where(build_visibility_condition(user_id))
-    rows = (await session.exec(limit_to_page(statement, cursor, limit))).all()
-    page = NEWS_CURSORS.build_page(rows, limit, lambda row: (row[0].published_at, row[0].id))
-    news_items = await build_news_responses(session, [item for item, _alert in page.rows])
+    page = await fetch_news_rows(session, ALERTS_QUERY, cursor, limit, user_id=user_id)
     return AlertPageResponse(
         items=[
-            AlertResponse(news_item=news_item, is_read=alert.read_at is not None)
-            for news_item, (_item, alert) in zip(news_items, page.rows, strict=True)
+            AlertResponse(news_item=NewsItemResponse(**row), is_read=row["read_at"] is not None)
+            for row in page.rows
         ],
         next_cursor=page.next_cursor,
-        unread_count=await count_unread_alerts(session, user_id),
+        unread_count=(await session.exec(UNREAD_COUNT_QUERY, params={"user_id": user_id})).one(),
     )
 
 

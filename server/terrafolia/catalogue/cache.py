@@ -10,9 +10,9 @@ from sqlalchemy.ext.asyncio import AsyncEngine
 from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from terrafolia.catalogue.cached_body import CachedBody
 from terrafolia.catalogue.models import CatalogueRevision
 from terrafolia.core.database import open_transaction
+from terrafolia.core.responses import CachedBody
 
 Value = TypeVar("Value")
 Loader = Callable[[AsyncSession], Awaitable[Value]]

@@ -25,11 +25,11 @@ def build_identity_column() -> Column[Any]:
     return Column(Integer, Identity(always=True), primary_key=True)
 
 
-def build_positive_check(table: str, column: str, maximum: int) -> CheckConstraint:
-    """The upper bound also excludes NaN and infinity, which sort above every number."""
+def build_range_check(table: str, column: str, minimum: float, maximum: int) -> CheckConstraint:
+    """`minimum` keeps the app's quotients finite. `maximum` also excludes NaN, which sorts last."""
     return CheckConstraint(
-        f"{column} > 0 AND {column} <= {maximum}",
-        name=f"{table}_{column}_must_be_above_0_up_to_{maximum}",
+        f"{column} BETWEEN {minimum} AND {maximum}",
+        name=f"{table}_{column}_must_be_{minimum}_to_{maximum}",
     )
 
 

@@ -1,7 +1,7 @@
 from sqlalchemy import CheckConstraint, UniqueConstraint
 from sqlmodel import Field, SQLModel
 
-from terrafolia.catalogue.columns import build_positive_check, build_reference_column
+from terrafolia.catalogue.columns import build_range_check, build_reference_column
 from terrafolia.catalogue.enums import ExtractionBasis
 from terrafolia.core.columns import (
     build_enum_column,
@@ -23,7 +23,7 @@ class Nutrient(SQLModel, table=True):
             name="nutrient_code_and_element_must_be_chemical_symbols",
         ),
         UniqueConstraint("element", name="nutrient_element_already_has_a_form"),
-        build_positive_check("nutrient", "element_factor", 1),
+        build_range_check("nutrient", "element_factor", 0.01, 1),
         *build_language_map_checks("nutrient", "name"),
     )
 
@@ -63,7 +63,7 @@ class CropNutrient(SQLModel, table=True):
     __tablename__ = "crop_nutrient"
     __table_args__ = (
         CheckConstraint("nutrient <> 'salinity'", name="crop_nutrient_cannot_be_salinity"),
-        build_positive_check("crop_nutrient", "extraction_kg_per_t", 1000),
+        build_range_check("crop_nutrient", "extraction_kg_per_t", 0.0001, 1000),
         *build_language_map_checks("crop_nutrient", "role"),
     )
 

@@ -3,7 +3,7 @@ from typing import Any
 from sqlalchemy import Column, Computed, ForeignKey, Text
 from sqlmodel import Field, SQLModel
 
-from terrafolia.catalogue.columns import build_positive_check
+from terrafolia.catalogue.columns import build_range_check
 from terrafolia.catalogue.enums import AnalysisKind, DocumentKind, DocumentOwnerType
 from terrafolia.core.columns import (
     build_enum_column,
@@ -53,7 +53,7 @@ class AnalysisType(SQLModel, table=True):
 class Document(SQLModel, table=True):
     __table_args__ = (
         build_slug_check("document"),
-        build_positive_check("document", "size_kb", 1_000_000),
+        build_range_check("document", "size_kb", 1, 1_000_000),
         *build_language_map_checks("document", "title"),
         *build_link_checks("document", "file_url"),
     )

@@ -3,7 +3,7 @@ from datetime import datetime
 from sqlalchemy import CheckConstraint
 from sqlmodel import Field, SQLModel
 
-from terrafolia.catalogue.columns import build_positive_check, build_reference_column
+from terrafolia.catalogue.columns import build_range_check, build_reference_column
 from terrafolia.catalogue.enums import ApplicationMethod, PackUnit, PhysicalForm
 from terrafolia.core.columns import (
     build_enum_column,
@@ -38,8 +38,8 @@ class Product(SQLModel, table=True):
             "NOT (physical_form = 'solid' AND pack_unit = 'L')",
             name="product_pack_unit_cannot_be_litres_for_a_solid",
         ),
-        build_positive_check("product", "density_kg_per_l", 3),
-        build_positive_check("product", "pack_size", 100_000),
+        build_range_check("product", "density_kg_per_l", 0.1, 3),
+        build_range_check("product", "pack_size", 0.001, 100_000),
         *build_language_map_checks("product", "characteristics"),
         *build_link_checks("product", "image_url"),
         *build_timestamp_checks("product", "updated_at"),
@@ -77,7 +77,7 @@ class ProductNutrient(SQLModel, table=True):
     __tablename__ = "product_nutrient"
     __table_args__ = (
         CheckConstraint("nutrient <> 'salinity'", name="product_nutrient_cannot_be_salinity"),
-        build_positive_check("product_nutrient", "percent", 100),
+        build_range_check("product_nutrient", "percent", 0.0001, 100),
     )
 
     product_id: str = Field(

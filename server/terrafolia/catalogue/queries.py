@@ -1,16 +1,12 @@
-"""Reads plain rows, which cost a fraction of ORM instances when a whole table is loaded."""
+"""Reads child tables, grouped by their parent."""
 
 from collections import defaultdict
-from collections.abc import Sequence
 from typing import Any
 
-from sqlalchemy import RowMapping, Select
+from sqlalchemy import Select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-
-async def fetch_rows(session: AsyncSession, statement: Select[Any]) -> Sequence[RowMapping]:
-    connection = await session.connection()
-    return (await connection.execute(statement)).mappings().all()
+from terrafolia.core.rows import fetch_rows
 
 
 async def fetch_grouped_rows(

@@ -5,7 +5,7 @@ from sqlmodel import Field, SQLModel
 
 from terrafolia.catalogue.columns import (
     build_identity_column,
-    build_positive_check,
+    build_range_check,
     build_reference_column,
 )
 from terrafolia.catalogue.enums import FertilisationType, IrrigationMode, RateUnit, Season
@@ -71,12 +71,9 @@ class RecommendationRow(SQLModel, table=True):
             "(start_month IS NULL) = (end_month IS NULL)",
             name="recommendation_row_months_must_be_set_together",
         ),
-        build_positive_check("recommendation_row", "rate", 100_000),
-        build_positive_check("recommendation_row", "application_count", 365),
-        CheckConstraint(
-            "spray_volume_l_per_ha > 0 AND spray_volume_l_per_ha <= 10000",
-            name="recommendation_row_spray_volume_must_be_above_0_up_to_10000",
-        ),
+        build_range_check("recommendation_row", "rate", 0.001, 100_000),
+        build_range_check("recommendation_row", "application_count", 1, 365),
+        build_range_check("recommendation_row", "spray_volume_l_per_ha", 1, 10_000),
         *build_language_map_checks("recommendation_row", "timing", "note"),
     )
 

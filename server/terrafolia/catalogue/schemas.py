@@ -1,8 +1,6 @@
 from datetime import datetime
-from typing import NotRequired
 
 from pydantic import Field
-from typing_extensions import TypedDict
 
 from terrafolia.catalogue.enums import (
     AnalysisKind,
@@ -20,15 +18,8 @@ from terrafolia.catalogue.enums import (
     Season,
     Symptom,
 )
-from terrafolia.core.languages import LanguageMap
+from terrafolia.core.languages import LanguageListMap, LanguageMap
 from terrafolia.core.schemas import ResponseModel
-
-
-class LanguageListMap(TypedDict):
-    en: list[str]
-    es: NotRequired[list[str]]
-    pt: NotRequired[list[str]]
-    fr: NotRequired[list[str]]
 
 
 class NutrientResponse(ResponseModel):

@@ -20,7 +20,7 @@ from terrafolia.catalogue.models import (
     RecommendationRow,
     SimilarDisorder,
 )
-from terrafolia.catalogue.queries import fetch_grouped_ids, fetch_grouped_rows, fetch_rows
+from terrafolia.catalogue.queries import fetch_grouped_ids, fetch_grouped_rows
 from terrafolia.catalogue.schemas import (
     AnalysisTypeResponse,
     CropResponse,
@@ -30,6 +30,7 @@ from terrafolia.catalogue.schemas import (
     ProductResponse,
     RecommendationResponse,
 )
+from terrafolia.core.rows import fetch_rows
 
 NUTRIENT_ORDER = (col(Nutrient.position), col(Nutrient.code))
 

@@ -6,8 +6,6 @@ from http import HTTPStatus
 from uuid import UUID
 
 from limits import RateLimitItemPerMinute
-from sqlalchemy import func
-from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from terrafolia.accounts.models import Role, UserAccount
@@ -24,6 +22,7 @@ from terrafolia.conversations.schemas import (
 )
 from terrafolia.core.database import run_after_commit
 from terrafolia.core.errors import ApiError
+from terrafolia.core.locks import acquire_advisory_lock
 from terrafolia.core.runtime import Runtime
 from terrafolia.realtime.server import Realtime, get_conversation_room, get_user_room
 
@@ -36,7 +35,7 @@ async def send_message(
     """Return the stored message. A repeated `request.id` returns the first result unchanged."""
     await runtime.rate_limiter.enforce_limit(MESSAGE_RATE_LIMIT, sender.id)
     # Serialises the sender's connections: no id is stored twice and no thread is created twice.
-    await session.exec(select(func.pg_advisory_xact_lock(func.hashtextextended(str(sender.id), 0))))
+    await acquire_advisory_lock(session, f"message_sender:{sender.id}")
     if stored_message := await find_stored_message(session, sender, request.id):
         return stored_message
 

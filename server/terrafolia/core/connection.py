@@ -1,5 +1,6 @@
 """A PostgreSQL connection that fails when the server stops responding."""
 
+import select
 from typing import Self, TypeVar
 
 from psycopg import AsyncConnection, OperationalError
@@ -9,6 +10,8 @@ from psycopg.rows import TupleRow
 from typing_extensions import override
 
 CONNECT_TIMEOUT_SECONDS = 2
+# Keeps a firewall from silently dropping an idle pool connection.
+KEEPALIVE_IDLE_SECONDS = 60
 POLL_INTERVAL_SECONDS = 0.1
 
 Result = TypeVar("Result")
@@ -22,10 +25,19 @@ class TimeoutConnection(AsyncConnection[TupleRow]):
     @classmethod
     async def open_connection(cls, database_url: str, response_timeout_seconds: float) -> Self:
         connection = await cls.connect(
-            database_url, connect_timeout=CONNECT_TIMEOUT_SECONDS, options="-c timezone=UTC"
+            database_url,
+            connect_timeout=CONNECT_TIMEOUT_SECONDS,
+            keepalives_idle=KEEPALIVE_IDLE_SECONDS,
+            options="-c timezone=UTC",
         )
         connection.response_timeout_seconds = response_timeout_seconds
         return connection
+
+    def is_closed_by_server(self) -> bool:
+        """For an idle connection, whose socket is readable only once the server has closed it."""
+        poller = select.poll()
+        poller.register(self.fileno(), select.POLLIN)
+        return bool(poller.poll(0))
 
     @override
     async def wait(

@@ -4,8 +4,10 @@ from collections.abc import AsyncIterator, Awaitable, Callable
 from contextlib import asynccontextmanager
 from functools import partial
 
-from sqlalchemy import URL, make_url
+from sqlalchemy import URL, event, make_url
+from sqlalchemy.exc import DisconnectionError
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
+from sqlalchemy.pool import ConnectionPoolEntry
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from terrafolia.core.connection import TimeoutConnection
@@ -22,20 +24,28 @@ def build_driver_url(database_url: object) -> URL:
     return make_url(str(database_url)).set(drivername="postgresql+psycopg")
 
 
+def reject_closed_connection(_adapter: object, entry: ConnectionPoolEntry, _proxy: object) -> None:
+    """Make the pool reconnect after a server restart, without the round trip of `pool_pre_ping`."""
+    connection = entry.driver_connection
+    if connection is not None and connection.is_closed_by_server():
+        raise DisconnectionError
+
+
 def create_engine(
     database_url: object, query_timeout_seconds: float = JOB_QUERY_TIMEOUT_SECONDS
 ) -> AsyncEngine:
     url = build_driver_url(database_url)
     libpq_url = url.set(drivername="postgresql").render_as_string(hide_password=False)
-    return create_async_engine(
+    engine = create_async_engine(
         url,
         async_creator=partial(TimeoutConnection.open_connection, libpq_url, query_timeout_seconds),
         pool_size=10,
         max_overflow=5,
         pool_timeout=5,
-        pool_pre_ping=True,
         hide_parameters=True,
     )
+    event.listen(engine.sync_engine, "checkout", reject_closed_connection)
+    return engine
 
 
 def run_after_commit(session: AsyncSession, callback: AfterCommitCallback) -> None:

@@ -17,8 +17,11 @@ async def get_runtime(request: Request) -> Runtime:
 RuntimeDependency = Annotated[Runtime, Depends(get_runtime)]
 
 
-async def get_session(runtime: RuntimeDependency) -> AsyncIterator[AsyncSession]:
-    async with runtime.open_transaction() as session:
+async def get_session(request: Request, runtime: RuntimeDependency) -> AsyncIterator[AsyncSession]:
+    """A GET route only reads, so it runs without a transaction."""
+    is_read = request.method == "GET"
+    open_session = runtime.open_autocommit_session if is_read else runtime.open_transaction
+    async with open_session() as session:
         yield session
 
 

@@ -23,6 +23,7 @@ class Runtime:
         self.settings = settings
         self.adapters = adapters
         self.engine = create_engine(settings.database_url, query_timeout_seconds)
+        self.autocommit_engine = self.engine.execution_options(isolation_level="AUTOCOMMIT")
         self.catalogue_cache = CatalogueCache(self.engine)
         self.job_queue = JobQueue(settings)
         self.rate_limiter = RateLimiter(settings, self.job_queue.redis)
@@ -30,6 +31,10 @@ class Runtime:
 
     def open_transaction(self) -> AbstractAsyncContextManager[AsyncSession]:
         return open_transaction(self.engine)
+
+    def open_autocommit_session(self) -> AbstractAsyncContextManager[AsyncSession]:
+        """For reads, which gain nothing from BEGIN and COMMIT at the READ COMMITTED level."""
+        return open_transaction(self.autocommit_engine)
 
     async def close(self) -> None:
         await self.realtime.close()

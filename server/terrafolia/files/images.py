@@ -22,16 +22,20 @@ class ImageTooLargeError(InvalidFileError):
         super().__init__(f"The image has more than {MAX_PIXEL_COUNT} pixels")
 
 
-def load_image(source: Path | BinaryIO) -> Image.Image:
+def load_image(source: Path | BinaryIO, min_edge_px: int | None = None) -> Image.Image:
     """Return `source` upright, in sRGB with or without alpha, and with no metadata.
 
+    A JPEG is decoded at a reduced scale if both edges then keep `min_edge_px`, to save memory.
     Raises `InvalidFileError`; the pixel count is checked before any pixel is decoded.
     """
     try:
         with Image.open(source, formats=ACCEPTED_FORMATS) as original:
             if original.width * original.height > MAX_PIXEL_COUNT:
                 raise ImageTooLargeError
-            image = convert_to_srgb(ImageOps.exif_transpose(original))
+            if min_edge_px is not None:
+                original.draft(None, (min_edge_px, min_edge_px))
+            ImageOps.exif_transpose(original, in_place=True)
+            image = convert_to_srgb(original)
     except ImageTooLargeError:
         raise
     except Image.DecompressionBombError as error:

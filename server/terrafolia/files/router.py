@@ -26,7 +26,6 @@ PUBLIC_FILE_HEADERS = {
     "Access-Control-Allow-Origin": "*",
     "Access-Control-Expose-Headers": "Accept-Ranges, Content-Length, Content-Range",
     "Cross-Origin-Resource-Policy": "cross-origin",
-    "X-Content-Type-Options": "nosniff",
 }
 
 router = APIRouter(prefix=URL_PREFIX, include_in_schema=False)

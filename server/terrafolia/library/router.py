@@ -1,9 +1,9 @@
 from fastapi import APIRouter, Request, Response
 
 from terrafolia.core.dependencies import SessionDependency
+from terrafolia.core.responses import build_conditional_response
 from terrafolia.library.schemas import LibraryItemResponse
 from terrafolia.library.service import fetch_library_items
-from terrafolia.news.responses import build_conditional_response
 
 router = APIRouter(tags=["library"])
 

@@ -29,7 +29,7 @@ class ConvertedMedia(NamedTuple):
 
 def convert_upload(source_path: Path, output_directory: Path) -> ConvertedMedia:
     try:
-        image = load_image(source_path)
+        image = load_image(source_path, MAX_PHOTO_EDGE_PX)
     except ImageTooLargeError as error:
         raise ApiError(
             HTTPStatus.UNPROCESSABLE_ENTITY,

@@ -9,7 +9,7 @@ from fastapi.responses import FileResponse
 from fastapi.security import OAuth2PasswordBearer
 from limits import RateLimitItemPerHour
 
-from terrafolia.accounts.dependencies import BearerToken
+from terrafolia.accounts.dependencies import DetachedUser
 from terrafolia.accounts.tokens import authenticate_token
 from terrafolia.core.dependencies import RuntimeDependency, SessionDependency
 from terrafolia.core.runtime import Runtime
@@ -26,7 +26,6 @@ PRIVATE_FILE_HEADERS = {
     "Cache-Control": "private, max-age=900",
     "Vary": "Authorization",
     "Cross-Origin-Resource-Policy": "cross-origin",
-    "X-Content-Type-Options": "nosniff",
 }
 UPLOAD_BODY_SCHEMA = {
     "type": "object",
@@ -80,11 +79,9 @@ async def build_file_response(
     },
 )
 async def upload_media(
-    runtime: RuntimeDependency, token: BearerToken, request: Request
+    runtime: RuntimeDependency, user: DetachedUser, request: Request
 ) -> MediaResponse:
     """Store a photo, or a video of up to 60 s and 100 MB, for use in one message."""
-    async with runtime.open_transaction() as session:
-        user = await authenticate_token(session, runtime.settings, token)
     await runtime.rate_limiter.enforce_limit(UPLOAD_RATE_LIMIT, user.id)
     media = await store_upload(runtime, user.id, partial(receive_file, request))
     return MediaResponse.from_row(media)

@@ -5,11 +5,10 @@ from http import HTTPStatus
 from typing import NamedTuple
 from uuid import UUID
 
-import jwt
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from terrafolia.accounts.models import UserAccount
-from terrafolia.accounts.tokens import ALGORITHM, load_signing_key
+from terrafolia.accounts.tokens import encode_token, verify_token
 from terrafolia.core.columns import get_current_time
 from terrafolia.core.errors import ApiError
 from terrafolia.core.settings import Settings
@@ -37,24 +36,14 @@ def issue_signature(
     settings: Settings, user: UserAccount, conversation_id: UUID
 ) -> MediaSignatureResponse:
     expires_at = get_current_time() + SIGNATURE_LIFETIME
-    claims = {
-        "sub": str(user.id),
-        "aud": SIGNATURE_AUDIENCE,
-        "ver": user.token_version,
-        "conversation": str(conversation_id),
-        "exp": expires_at,
-    }
-    signature = jwt.encode(claims, load_signing_key(settings), ALGORITHM)
+    signature = encode_token(
+        settings, user, SIGNATURE_AUDIENCE, expires_at, conversation=str(conversation_id)
+    )
     return MediaSignatureResponse(signature=signature, expires_at=expires_at)
 
 
 async def verify_signature(session: AsyncSession, settings: Settings, signature: str) -> MediaGrant:
-    signing_key = load_signing_key(settings)
-    try:
-        claims = jwt.decode(signature, signing_key, [ALGORITHM], audience=SIGNATURE_AUDIENCE)
-    except jwt.InvalidTokenError as error:
-        raise InvalidSignatureError from error
-    user = await session.get(UserAccount, UUID(claims["sub"]))
-    if user is None or user.token_version != claims["ver"]:
+    token = await verify_token(session, settings, signature, SIGNATURE_AUDIENCE)
+    if token is None:
         raise InvalidSignatureError
-    return MediaGrant(user, UUID(claims["conversation"]))
+    return MediaGrant(token.user, UUID(token.claims["conversation"]))

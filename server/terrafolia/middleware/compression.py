@@ -4,7 +4,7 @@ from starlette.datastructures import Headers
 from starlette.middleware.gzip import DEFAULT_EXCLUDED_CONTENT_TYPES, GZipMiddleware
 from starlette.types import ASGIApp, Receive, Scope, Send
 
-from terrafolia.catalogue.cached_body import accepts_gzip
+from terrafolia.core.responses import accepts_gzip
 
 # A smaller body fits in one TCP segment anyway.
 MIN_SIZE_BYTES = 1400

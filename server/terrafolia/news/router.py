@@ -2,8 +2,8 @@ from fastapi import APIRouter, Request, Response
 
 from terrafolia.core.dependencies import SessionDependency
 from terrafolia.core.pagination import CursorQuery, LimitQuery
+from terrafolia.core.responses import build_conditional_response
 from terrafolia.news import service
-from terrafolia.news.responses import build_conditional_response
 from terrafolia.news.schemas import NewsItemIdPath, NewsItemResponse, NewsPageResponse
 
 router = APIRouter(prefix="/news", tags=["news"])

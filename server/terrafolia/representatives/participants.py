@@ -5,15 +5,26 @@ from dataclasses import dataclass
 from typing import Protocol
 from uuid import UUID
 
-from sqlalchemy import func
-from sqlmodel import col, select
+from sqlalchemy import bindparam, select
+from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from terrafolia.accounts.favourite_models import FavouriteCrop
 from terrafolia.accounts.models import UserAccount
 from terrafolia.core.languages import LanguageMap
+from terrafolia.core.rows import build_id_array, fetch_rows
 from terrafolia.regions.models import Region
 from terrafolia.representatives.schemas import GrowerResponse, RepresentativeResponse
+
+CROP_IDS = build_id_array(col(FavouriteCrop.crop_id), col(FavouriteCrop.user_id) == UserAccount.id)
+ACCOUNTS_QUERY = select(
+    col(UserAccount.id),
+    col(UserAccount.name),
+    col(UserAccount.job_title),
+    col(UserAccount.photo_url),
+    CROP_IDS.label("crop_ids"),
+).where(col(UserAccount.id).in_(bindparam("ids")))
+REGIONS_QUERY = select(col(Region.id), col(Region.name)).where(col(Region.id).in_(bindparam("ids")))
 
 
 class AssignedRecord(Protocol):
@@ -35,33 +46,16 @@ class Participants:
 async def load_participants(
     session: AsyncSession, records: Sequence[AssignedRecord]
 ) -> Participants:
-    crop_ids = (
-        select(FavouriteCrop.crop_id)
-        .where(FavouriteCrop.user_id == UserAccount.id)
-        .order_by(FavouriteCrop.crop_id)
-        .scalar_subquery()
-    )
-    growers = await session.exec(
-        select(UserAccount.id, UserAccount.name, func.array(crop_ids)).where(
-            col(UserAccount.id).in_({record.user_id for record in records})
-        )
-    )
-    representatives = await session.exec(
-        select(UserAccount).where(col(UserAccount.id).in_({record.rep_id for record in records}))
-    )
-    regions = await session.exec(
-        select(Region.id, col(Region.name)).where(
-            col(Region.id).in_({record.region_id for record in records})
-        )
-    )
+    if not records:
+        return Participants({}, {}, {})
+    grower_ids = {record.user_id for record in records}
+    rep_ids = {record.rep_id for record in records}
+    accounts = await fetch_rows(session, ACCOUNTS_QUERY, ids=list(grower_ids | rep_ids))
+    regions = await fetch_rows(session, REGIONS_QUERY, ids=[record.region_id for record in records])
     return Participants(
-        growers={
-            grower_id: GrowerResponse(id=grower_id, name=name, crop_ids=favourite_crop_ids)
-            for grower_id, name, favourite_crop_ids in growers
-        },
+        growers={row["id"]: GrowerResponse(**row) for row in accounts if row["id"] in grower_ids},
         representatives={
-            account.id: RepresentativeResponse.model_validate(account)
-            for account in representatives
+            row["id"]: RepresentativeResponse(**row) for row in accounts if row["id"] in rep_ids
         },
-        region_names=dict(regions.all()),
+        region_names={row["id"]: row["name"] for row in regions},
     )

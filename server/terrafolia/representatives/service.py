@@ -11,6 +11,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from terrafolia.accounts.models import Role, UserAccount
 from terrafolia.core.errors import ApiError
+from terrafolia.regions.locks import lock_region
 from terrafolia.regions.models import Region
 from terrafolia.representatives.schemas import RegionContactResponse, RepresentativeResponse
 
@@ -35,9 +36,8 @@ async def resolve_assignment(
             "growers_only",
             "A representative cannot start a conversation or request a visit",
         )
-    if region_id is not None:
-        region_id = (await session.exec(select(Region.id).where(Region.id == region_id))).first()
-    region_id = region_id or grower.region_id
+    if not await lock_region(session, region_id):
+        region_id = grower.region_id if await lock_region(session, grower.region_id) else None
     rep_id = (await session.exec(select(build_assigned_rep_id(region_id)))).one()
     return Assignment(region_id, rep_id)
 

@@ -23,11 +23,11 @@ CLAIM_POLL_INTERVAL_SECONDS = 0.1
 
 
 async def load_weather(runtime: Runtime, cell_id: str, client_address: str) -> WeatherResponse:
-    async with runtime.open_transaction() as session:
+    async with runtime.open_autocommit_session() as session:
         weather = await read_weather(session, cell_id)
     if weather is None:
         await fetch_new_cell(runtime, cell_id, client_address)
-        async with runtime.open_transaction() as session:
+        async with runtime.open_autocommit_session() as session:
             weather = await read_weather(session, cell_id)
     if weather is None:
         raise ApiError(

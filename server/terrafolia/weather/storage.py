@@ -4,11 +4,13 @@ from collections.abc import Sequence
 from datetime import timedelta
 from zoneinfo import ZoneInfo
 
+from sqlalchemy import bindparam
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, delete, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from terrafolia.core.columns import get_current_time
+from terrafolia.core.rows import fetch_rows
 from terrafolia.weather.models import WeatherCell, WeatherDay
 from terrafolia.weather.schemas import WeatherDayResponse, WeatherResponse
 
@@ -16,34 +18,34 @@ PAST_DAY_COUNT = 5
 FORECAST_DAY_COUNT = 7
 # `last_requested_at` is rewritten at most this often, so that nearly every request only reads.
 USAGE_RESOLUTION = timedelta(hours=1)
+CELL_DAYS_QUERY = (
+    select(WeatherCell, WeatherDay)
+    .join(WeatherDay)
+    .where(WeatherCell.id == bindparam("cell_id"), col(WeatherCell.updated_at).is_not(None))
+    .order_by(col(WeatherDay.date))
+)
 
 
 async def read_weather(session: AsyncSession, cell_id: str) -> WeatherResponse | None:
     """Return None until the cell has been fetched. A read counts as a use of the cell."""
-    statement = (
-        select(WeatherCell, WeatherDay)
-        .join(WeatherDay)
-        .where(WeatherCell.id == cell_id)
-        .order_by(col(WeatherDay.date))
-    )
-    rows = (await session.exec(statement)).all()
-    cell = rows[0][0] if rows else None
-    if cell is None or cell.updated_at is None or cell.timezone is None:
+    rows = await fetch_rows(session, CELL_DAYS_QUERY, cell_id=cell_id)
+    if not rows:
         return None
+    cell = rows[0]
     current_time = get_current_time()
-    if current_time - cell.last_requested_at > USAGE_RESOLUTION:
+    if current_time - cell["last_requested_at"] > USAGE_RESOLUTION:
         await session.exec(
             update(WeatherCell)
             .where(col(WeatherCell.id) == cell_id)
             .values(last_requested_at=current_time)
         )
-    today = current_time.astimezone(ZoneInfo(cell.timezone)).date()
+    today = current_time.astimezone(ZoneInfo(cell["timezone"])).date()
     days = [
-        WeatherDayResponse.model_validate(day)
-        for _, day in rows
-        if -PAST_DAY_COUNT <= (day.date - today).days < FORECAST_DAY_COUNT
+        WeatherDayResponse(**row)
+        for row in rows
+        if -PAST_DAY_COUNT <= (row["date"] - today).days < FORECAST_DAY_COUNT
     ]
-    return WeatherResponse(updated_at=cell.updated_at, timezone=cell.timezone, days=days)
+    return WeatherResponse(updated_at=cell["updated_at"], timezone=cell["timezone"], days=days)
 
 
 async def replace_weather(

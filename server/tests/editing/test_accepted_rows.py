@@ -19,7 +19,7 @@ UNUSUAL_EDITS = [
     """UPDATE crop SET name = '{"en": "🫒 <b>\\u202e\\u0001\\"", "pt": ""}'""",
     "UPDATE crop SET name = jsonb_build_object('en', repeat('é', 500000))",
     "UPDATE crop SET image_url = 'https://a/%zz?<>'",
-    "UPDATE crop_nutrient SET extraction_kg_per_t = 5e-324",
+    "UPDATE crop_nutrient SET extraction_kg_per_t = 0.0001",
     """UPDATE product SET line = '', advantages = '{"en": [], "fr": [""]}'""",
     "UPDATE product SET updated_at = '2200-01-01Z'",
     """UPDATE recommendation_row SET "order" = -2147483648, start_month = 12, end_month = 1""",

@@ -9,8 +9,9 @@ METRE_GRID_POLYGON = '{"type": "Polygon", "coordinates": [[[0, 0], [9000, 0], [0
 
 # Constraint name: statements that must violate it.
 MISTAKES = {
-    "recommendation_row_rate_must_be_above_0_up_to_100000": [
-        f"UPDATE recommendation_row SET rate = '{rate}'" for rate in (0, -1, "NaN", "Infinity")
+    "recommendation_row_rate_must_be_0.001_to_100000": [
+        f"UPDATE recommendation_row SET rate = '{rate}'"
+        for rate in (0, -1, 5e-324, "NaN", "Infinity")
     ],
     "recommendation_row_unit_is_unknown": ["UPDATE recommendation_row SET unit = 'lb/ac'"],
     "recommendation_row_season_is_unknown": ["UPDATE recommendation_row SET season = 'fall'"],
@@ -20,7 +21,7 @@ MISTAKES = {
     "recommendation_row_months_must_be_set_together": [
         "UPDATE recommendation_row SET start_month = 3"
     ],
-    "recommendation_row_application_count_must_be_above_0_up_to_365": [
+    "recommendation_row_application_count_must_be_1_to_365": [
         "UPDATE recommendation_row SET application_count = 0"
     ],
     "recommendation_updated_at_is_out_of_range": [
@@ -44,15 +45,21 @@ MISTAKES = {
         " unit) VALUES ('olive-alentejo', 'spring', 'base', 'terra-15', 5, 'L/ha')",
     ],
     "product_used_by_a_recommendation_must_exist": ["DELETE FROM product"],
-    "product_nutrient_percent_must_be_above_0_up_to_100": [
+    "product_nutrient_percent_must_be_0.0001_to_100": [
         "UPDATE product_nutrient SET percent = 100.1"
     ],
     "product_nutrient_must_be_a_known_nutrient_code": [
         "UPDATE product_nutrient SET nutrient = 'P'"
     ],
     "product_nutrient_cannot_be_salinity": ["UPDATE product_nutrient SET nutrient = 'salinity'"],
-    "product_density_kg_per_l_must_be_above_0_up_to_3": [
-        "UPDATE product SET density_kg_per_l = 1320"
+    "product_density_kg_per_l_must_be_0.1_to_3": [
+        f"UPDATE product SET density_kg_per_l = {density}" for density in (1320, 5e-324)
+    ],
+    "product_pack_size_must_be_0.001_to_100000": [
+        "UPDATE product SET pack_size = 5e-324, pack_unit = 'kg'"
+    ],
+    "recommendation_row_spray_volume_l_per_ha_must_be_1_to_10000": [
+        "UPDATE recommendation_row SET spray_volume_l_per_ha = 5e-324"
     ],
     "product_pack_size_and_pack_unit_must_be_set_together": ["UPDATE product SET pack_size = 25"],
     "product_pack_unit_cannot_be_litres_for_a_solid": [

@@ -84,3 +84,10 @@ def test_image_with_too_many_pixels_is_refused(edge_px):
 def test_unreadable_image_is_refused(content):
     with pytest.raises(InvalidFileError):
         load_image(BytesIO(content))
+
+
+def test_large_jpeg_is_decoded_at_a_reduced_scale():
+    source = BytesIO()
+    Image.new("RGB", (800, 600)).save(source, "JPEG")
+
+    assert load_image(source, min_edge_px=200).size == (400, 300)

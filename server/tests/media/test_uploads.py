@@ -84,6 +84,7 @@ def truncate(content):
 
 
 BAD_FILES = {
+    "61 s video": (lambda: build_video(61), "video_too_long", "60 s"),
     "90 s video": (lambda: build_video(90), "video_too_long", "60 s"),
     "90 s fragmented video": (
         lambda: build_video(90, movflags="frag_keyframe+empty_moov"),

@@ -293,9 +293,9 @@ export type ChangePasswordRequest = {
 };
 export type LanguageMap = {
   en: string;
-  es: string;
-  pt: string;
-  fr: string;
+  es?: string;
+  pt?: string;
+  fr?: string;
 };
 export type NewsItemResponse = {
   id: string;

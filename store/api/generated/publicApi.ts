@@ -294,9 +294,9 @@ export type ConfirmPasswordResetRequest = {
 };
 export type LanguageMap = {
   en: string;
-  es: string;
-  pt: string;
-  fr: string;
+  es?: string;
+  pt?: string;
+  fr?: string;
 };
 export type RegionResponse = {
   id: string;
@@ -360,9 +360,9 @@ export type ProductNutrientResponse = {
 };
 export type LanguageListMap = {
   en: string[];
-  es: string[];
-  pt: string[];
-  fr: string[];
+  es?: string[];
+  pt?: string[];
+  fr?: string[];
 };
 export type PhysicalForm = "solid" | "liquid";
 export type PackUnit = "kg" | "L";

@@ -1,4 +1,4 @@
-"""A JSON body that is serialised, compressed and hashed once, and its content negotiation."""
+"""JSON responses with an ETag, and their content negotiation."""
 
 import gzip
 import hashlib
@@ -35,6 +35,8 @@ def is_not_modified(request: Request, etag: str) -> bool:
 
 @dataclass(frozen=True)
 class CachedBody:
+    """A body that is serialised, compressed and hashed once."""
+
     plain: bytes
     compressed: bytes
     etag: str
@@ -53,3 +55,14 @@ class CachedBody:
             content = self.compressed
             headers["Content-Encoding"] = "gzip"
         return Response(content, headers=headers, media_type="application/json")
+
+
+def build_conditional_response(
+    request: Request, content: BaseModel | Sequence[BaseModel]
+) -> Response:
+    """For content that depends on the time. The middleware compresses it, unless it is a 304."""
+    body = to_json(content, by_alias=True)
+    headers = {"ETag": calculate_etag(body), "Cache-Control": "no-cache"}
+    if is_not_modified(request, headers["ETag"]):
+        return Response(status_code=HTTPStatus.NOT_MODIFIED, headers=headers)
+    return Response(body, headers=headers, media_type="application/json")

@@ -1,5 +1,9 @@
-import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { useEffect, type ReactElement } from 'react';
+import {
+  AccessibilityInfo,
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+} from 'react-native';
 
 import { colors, type ColorName } from '@/theme';
 
@@ -36,6 +40,12 @@ export function Text({
   style,
   ...props
 }: TextProps): ReactElement {
+  // Browsers announce an alert by its role alone; VoiceOver and TalkBack need the call.
+  const alert = props.role === 'alert' && typeof props.children === 'string' ? props.children : '';
+  useEffect(() => {
+    if (alert) AccessibilityInfo.announceForAccessibility(alert);
+  }, [alert]);
+
   return (
     <NativeText
       className={`${VARIANTS[variant].sizeClass} ${WEIGHT_CLASSES[weight]} ${className}`}

@@ -5,7 +5,7 @@ from collections.abc import Sequence
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import func, tuple_
+from sqlalchemy import ColumnElement, and_, func, tuple_
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -23,6 +23,7 @@ from terrafolia.conversations.schemas import (
     MessageResponse,
 )
 from terrafolia.core.pagination import CursorCodec, CursorTime
+from terrafolia.core.rows import fetch_rows
 from terrafolia.media.models import Media
 from terrafolia.media.schemas import MediaResponse
 from terrafolia.representatives.participants import load_participants
@@ -30,20 +31,20 @@ from terrafolia.representatives.participants import load_participants
 CURSOR_CODEC = CursorCodec(TypeAdapter(tuple[CursorTime, UUID]))
 
 
-def build_message_response(message: Message, media: Sequence[Media]) -> MessageResponse:
-    return MessageResponse(
-        **message.model_dump(), media=[MediaResponse.from_row(item) for item in media]
-    )
-
-
-async def describe_messages(
-    session: AsyncSession, messages: Sequence[Message]
+async def fetch_messages(
+    session: AsyncSession, condition: ColumnElement[bool]
 ) -> list[MessageResponse]:
+    """Return the messages that match `condition`, with their media, in ascending sequence."""
+    rows = await fetch_rows(
+        session, select(Message).where(condition).order_by(col(Message.sequence))
+    )
+    if not rows:
+        return []
     media_by_message_id = defaultdict(list)
-    statement = select(Media).where(col(Media.message_id).in_([item.id for item in messages]))
-    for media in await session.exec(statement.order_by(col(Media.position))):
-        media_by_message_id[media.message_id].append(media)
-    return [build_message_response(item, media_by_message_id[item.id]) for item in messages]
+    statement = select(Media).join(Message).where(condition).order_by(col(Media.position))
+    for media in await session.exec(statement):
+        media_by_message_id[media.message_id].append(MediaResponse.from_row(media))
+    return [MessageResponse(**row, media=media_by_message_id[row["id"]]) for row in rows]
 
 
 async def describe_conversations(
@@ -51,14 +52,12 @@ async def describe_conversations(
 ) -> list[ConversationResponse]:
     conversations = [conversation for conversation, _is_open in rows]
     participants = await load_participants(session, conversations)
-    statement = select(Message).where(
-        tuple_(col(Message.conversation_id), col(Message.sequence)).in_(
-            [(conversation.id, conversation.last_sequence) for conversation in conversations]
-        )
+    is_last_message = tuple_(col(Message.conversation_id), col(Message.sequence)).in_(
+        [(conversation.id, conversation.last_sequence) for conversation in conversations]
     )
     last_messages = {
         message.conversation_id: message
-        for message in await describe_messages(session, (await session.exec(statement)).all())
+        for message in await fetch_messages(session, is_last_message)
     }
     return [
         ConversationResponse(
@@ -111,13 +110,11 @@ async def get_message_page(
     if cursor is not None:
         last_sequence = min(last_sequence, cursor - 1)
     first_sequence = max(1, last_sequence - limit + 1)
-    statement = (
-        select(Message)
-        .where(Message.conversation_id == conversation_id)
-        .where(col(Message.sequence).between(first_sequence, last_sequence))
-        .order_by(col(Message.sequence))
+    is_on_page = and_(
+        col(Message.conversation_id) == conversation_id,
+        col(Message.sequence).between(first_sequence, last_sequence),
     )
     return MessagePageResponse(
-        items=await describe_messages(session, (await session.exec(statement)).all()),
+        items=await fetch_messages(session, is_on_page),
         next_cursor=first_sequence if first_sequence > 1 else None,
     )

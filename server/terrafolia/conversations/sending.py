@@ -6,13 +6,14 @@ from http import HTTPStatus
 from uuid import UUID
 
 from limits import RateLimitItemPerMinute
+from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from terrafolia.accounts.models import Role, UserAccount
 from terrafolia.conversations.content import lock_unused_uploads, validate_content
 from terrafolia.conversations.models import Conversation, Message
 from terrafolia.conversations.notifications import queue_message_push
-from terrafolia.conversations.queries import build_message_response, describe_messages
+from terrafolia.conversations.queries import fetch_messages
 from terrafolia.conversations.routing import lock_target_conversation
 from terrafolia.conversations.schemas import (
     MessageResponse,
@@ -24,6 +25,7 @@ from terrafolia.core.database import run_after_commit
 from terrafolia.core.errors import ApiError
 from terrafolia.core.locks import acquire_advisory_lock
 from terrafolia.core.runtime import Runtime
+from terrafolia.media.schemas import MediaResponse
 from terrafolia.realtime.server import Realtime, get_conversation_room, get_user_room
 
 MESSAGE_RATE_LIMIT = RateLimitItemPerMinute(120, namespace="message")
@@ -61,7 +63,9 @@ async def send_message(
     for position, upload in enumerate(uploads):
         upload.message_id, upload.position = message.id, position
 
-    response = build_message_response(message, uploads)
+    response = MessageResponse(
+        **message.model_dump(), media=[MediaResponse.from_row(upload) for upload in uploads]
+    )
     run_after_commit(session, partial(emit_new_message, runtime.realtime, conversation, response))
     recipient_id = conversation.user_id if sender.role is Role.REP else conversation.rep_id
     if recipient_id is not None:
@@ -72,14 +76,14 @@ async def send_message(
 async def find_stored_message(
     session: AsyncSession, sender: UserAccount, message_id: UUID
 ) -> MessageResponse | None:
-    message = await session.get(Message, message_id)
-    if message is None:
+    messages = await fetch_messages(session, col(Message.id) == message_id)
+    if not messages:
         return None
-    if message.sender_id != sender.id:
+    if messages[0].sender_id != sender.id:
         raise ApiError(
             HTTPStatus.CONFLICT, "message_id_conflict", f"Another sender used id {message_id}"
         )
-    return (await describe_messages(session, [message]))[0]
+    return messages[0]
 
 
 async def emit_new_message(

@@ -114,3 +114,16 @@ async def test_video_cannot_share_a_message(upload_file, upload_photo, grower, g
     result = await grower_socket.try_send(mediaIds=[upload["id"] for upload in uploads])
 
     assert result["error"]["code"] == "video_not_alone"
+
+
+async def test_deleting_the_account_revokes_its_signatures(
+    runtime, client, fetch_json, grower, photo_message
+):
+    path = f"/conversations/{photo_message['conversationId']}/media-signature"
+    signature = (await fetch_json(grower, path))["signature"]
+    await execute_sql(runtime, "DELETE FROM user_account WHERE id = :id", id=grower.id)
+
+    media_id = photo_message["media"][0]["id"]
+    response = await client.get(f"/media/{media_id}", params={"signature": signature})
+
+    assert (response.status_code, response.json()["code"]) == (403, "invalid_signature")

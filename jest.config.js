@@ -12,27 +12,47 @@ const UNTRANSPILED_PACKAGES = [
   '@sentry',
   '@shopify/flash-list',
   'nativewind',
-  '@reduxjs/toolkit',
   'react-redux',
   'immer',
   '@noble',
 ];
 
-const createProject = (platform) => ({
+const sharedOptions = {
+  modulePathIgnorePatterns: ['<rootDir>/server/', '<rootDir>/dev/.data/'],
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  fakeTimers: { enableGlobally: true, now: Date.parse('2027-01-11T09:30:00Z') },
+};
+
+// The rules import nothing from React Native, so they run once and without its slow setup.
+const domainProject = {
+  ...sharedOptions,
+  displayName: 'domain',
+  testMatch: ['<rootDir>/domain/*.test.ts'],
+};
+
+const createPlatformProject = (platform) => ({
+  ...sharedOptions,
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['**/*.test.ts?(x)'],
-  modulePathIgnorePatterns: ['<rootDir>/server/', '<rootDir>/dev/.data/'],
-  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  testPathIgnorePatterns: ['/node_modules/', '<rootDir>/domain/'],
   resolver: 'react-native-reanimated/jest/resolver.js',
   setupFiles: ['react-native-gesture-handler/jestSetup.js', '@shopify/flash-list/jestSetup.js'],
   setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
-  fakeTimers: { enableGlobally: true, now: Date.parse('2027-01-11T09:30:00Z') },
   transformIgnorePatterns: [
     `/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`,
     '/node_modules/react-native-reanimated/plugin/',
     '/node_modules/@react-native/babel-preset/',
+    // Large bundles that are compiled already.
+    'ReactFabric-dev.js$',
+    '/node_modules/expo/virtual/streams.js$',
   ],
 });
 
-module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 120_000 };
+module.exports = {
+  projects: [domainProject, ...['ios', 'android'].map(createPlatformProject)],
+  // The default leaves one core idle, which on two cores means a single worker.
+  maxWorkers: '100%',
+  workerIdleMemoryLimit: '1GB',
+  testTimeout: 120_000,
+};

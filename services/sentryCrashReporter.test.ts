@@ -8,6 +8,11 @@ const PERSONAL_TEXT = PERSONAL_VALUES.join(' ');
 
 const mockSendEnvelope = jest.fn(async (_envelope) => ({}));
 
+// The app enables none of these, and they take most of the time needed to compile the SDK.
+jest.mock('@sentry/feedback', () => ({ buildFeedbackIntegration: jest.fn() }));
+jest.mock('@sentry/replay', () => ({}));
+jest.mock('@sentry/replay-canvas', () => ({}));
+
 // The real SDK, with a transport that records envelopes. Its Promise polyfill would block Jest.
 jest.mock('@sentry/react-native', () => {
   const sentry = jest.requireActual('@sentry/react-native');

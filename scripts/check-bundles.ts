@@ -6,13 +6,23 @@ import path from 'node:path';
 const PLATFORMS = ['android', 'ios', 'web'];
 const FORBIDDEN_SOURCE = /^\/?(dev|test|e2e|benchmarks)\//;
 
+/** Metro writes an index map, which has one section for each module. Hermes writes a flat map. */
+interface SourceMap {
+  sources?: string[];
+  sections?: { map: SourceMap }[];
+}
+
+function listSources({ sources = [], sections = [] }: SourceMap): string[] {
+  return [...sources, ...sections.flatMap(({ map }) => listSources(map))];
+}
+
 function checkPlatform(outputDirectory: string, platform: string): void {
   const directory = path.join(outputDirectory, '_expo/static/js', platform);
   const sourceMapPaths = readdirSync(directory)
     .filter((name) => name.endsWith('.map'))
     .map((name) => path.join(directory, name));
-  const sources = sourceMapPaths.flatMap(
-    (mapPath) => (JSON.parse(readFileSync(mapPath, 'utf8')) as { sources: string[] }).sources,
+  const sources = sourceMapPaths.flatMap((mapPath) =>
+    listSources(JSON.parse(readFileSync(mapPath, 'utf8'))),
   );
   // Guards against a change in the source map's path format, which would match nothing below.
   if (!sources.includes('/app/App.tsx')) throw new Error(`No /app/App.tsx in the ${platform} map`);

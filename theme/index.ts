@@ -25,7 +25,7 @@ export const sizes = {
   gutter: 20,
   /** The height by which the tab bar's raised circle overlaps a screen, plus a margin. */
   tabBarOverlap: 32,
-  sideNavigationWidth: 248,
+  sideNavigationWidth: 264,
   maxContentWidth: 760,
   maxGridWidth: 1120,
 };

@@ -11,7 +11,7 @@ test.use({
   launchOptions: ({ launchOptions }, provide) =>
     provide({
       ...launchOptions,
-      args: ['--use-fake-device-for-media-stream'],
+      args: [...(launchOptions.args ?? []), '--use-fake-device-for-media-stream'],
     }),
 });
 

@@ -53,6 +53,7 @@ async function generateApi(): Promise<void> {
       hooks: true,
       encodePathParams: true,
       useUnknown: true,
+      prettierConfigFile: '.prettierrc.json',
     });
   }
   await generateSocketTypes();

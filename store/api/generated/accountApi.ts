@@ -1,39 +1,30 @@
-import { accountApiBase as api } from "../baseApis";
+import { accountApiBase as api } from '../baseApis';
 const injectedRtkApi = api.injectEndpoints({
   endpoints: (build) => ({
     renewToken: build.mutation<RenewTokenApiResponse, RenewTokenApiArg>({
-      query: () => ({ url: `/api/v1/auth/renew`, method: "POST" }),
+      query: () => ({ url: `/api/v1/auth/renew`, method: 'POST' }),
     }),
     getProfile: build.query<GetProfileApiResponse, GetProfileApiArg>({
       query: () => ({ url: `/api/v1/users/me` }),
     }),
-    deleteAccount: build.mutation<
-      DeleteAccountApiResponse,
-      DeleteAccountApiArg
-    >({
+    deleteAccount: build.mutation<DeleteAccountApiResponse, DeleteAccountApiArg>({
       query: (queryArg) => ({
         url: `/api/v1/users/me`,
-        method: "DELETE",
+        method: 'DELETE',
         body: queryArg.deleteAccountRequest,
       }),
     }),
-    updateProfile: build.mutation<
-      UpdateProfileApiResponse,
-      UpdateProfileApiArg
-    >({
+    updateProfile: build.mutation<UpdateProfileApiResponse, UpdateProfileApiArg>({
       query: (queryArg) => ({
         url: `/api/v1/users/me`,
-        method: "PATCH",
+        method: 'PATCH',
         body: queryArg.updateProfileRequest,
       }),
     }),
-    changePassword: build.mutation<
-      ChangePasswordApiResponse,
-      ChangePasswordApiArg
-    >({
+    changePassword: build.mutation<ChangePasswordApiResponse, ChangePasswordApiArg>({
       query: (queryArg) => ({
         url: `/api/v1/users/me/password`,
-        method: "POST",
+        method: 'POST',
         body: queryArg.changePasswordRequest,
       }),
     }),
@@ -46,25 +37,16 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
-    markAllAlertsRead: build.mutation<
-      MarkAllAlertsReadApiResponse,
-      MarkAllAlertsReadApiArg
-    >({
-      query: () => ({ url: `/api/v1/alerts/read`, method: "POST" }),
+    markAllAlertsRead: build.mutation<MarkAllAlertsReadApiResponse, MarkAllAlertsReadApiArg>({
+      query: () => ({ url: `/api/v1/alerts/read`, method: 'POST' }),
     }),
-    markAlertRead: build.mutation<
-      MarkAlertReadApiResponse,
-      MarkAlertReadApiArg
-    >({
+    markAlertRead: build.mutation<MarkAlertReadApiResponse, MarkAlertReadApiArg>({
       query: (queryArg) => ({
         url: `/api/v1/alerts/${encodeURIComponent(String(queryArg.newsItemId))}/read`,
-        method: "POST",
+        method: 'POST',
       }),
     }),
-    listConversations: build.query<
-      ListConversationsApiResponse,
-      ListConversationsApiArg
-    >({
+    listConversations: build.query<ListConversationsApiResponse, ListConversationsApiArg>({
       query: (queryArg) => ({
         url: `/api/v1/conversations`,
         params: {
@@ -73,10 +55,7 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
-    getConversation: build.query<
-      GetConversationApiResponse,
-      GetConversationApiArg
-    >({
+    getConversation: build.query<GetConversationApiResponse, GetConversationApiArg>({
       query: (queryArg) => ({
         url: `/api/v1/conversations/${encodeURIComponent(String(queryArg.conversationId))}`,
       }),
@@ -90,46 +69,30 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
-    getMediaSignature: build.query<
-      GetMediaSignatureApiResponse,
-      GetMediaSignatureApiArg
-    >({
+    getMediaSignature: build.query<GetMediaSignatureApiResponse, GetMediaSignatureApiArg>({
       query: (queryArg) => ({
         url: `/api/v1/conversations/${encodeURIComponent(String(queryArg.conversationId))}/media-signature`,
       }),
     }),
-    listVisitRequests: build.query<
-      ListVisitRequestsApiResponse,
-      ListVisitRequestsApiArg
-    >({
+    listVisitRequests: build.query<ListVisitRequestsApiResponse, ListVisitRequestsApiArg>({
       query: () => ({ url: `/api/v1/visit-requests` }),
     }),
-    createVisitRequest: build.mutation<
-      CreateVisitRequestApiResponse,
-      CreateVisitRequestApiArg
-    >({
+    createVisitRequest: build.mutation<CreateVisitRequestApiResponse, CreateVisitRequestApiArg>({
       query: (queryArg) => ({
         url: `/api/v1/visit-requests`,
-        method: "POST",
+        method: 'POST',
         body: queryArg.createVisitRequest,
       }),
     }),
-    updateVisitRequest: build.mutation<
-      UpdateVisitRequestApiResponse,
-      UpdateVisitRequestApiArg
-    >({
+    updateVisitRequest: build.mutation<UpdateVisitRequestApiResponse, UpdateVisitRequestApiArg>({
       query: (queryArg) => ({
         url: `/api/v1/visit-requests/${encodeURIComponent(String(queryArg.visitId))}`,
-        method: "PATCH",
+        method: 'PATCH',
         body: queryArg.updateVisitRequest,
       }),
     }),
     uploadMedia: build.mutation<UploadMediaApiResponse, UploadMediaApiArg>({
-      query: (queryArg) => ({
-        url: `/api/v1/media`,
-        method: "POST",
-        body: queryArg.body,
-      }),
+      query: (queryArg) => ({ url: `/api/v1/media`, method: 'POST', body: queryArg.body }),
     }),
     getMedia: build.query<GetMediaApiResponse, GetMediaApiArg>({
       query: (queryArg) => ({
@@ -139,10 +102,7 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
-    getMediaThumbnail: build.query<
-      GetMediaThumbnailApiResponse,
-      GetMediaThumbnailApiArg
-    >({
+    getMediaThumbnail: build.query<GetMediaThumbnailApiResponse, GetMediaThumbnailApiArg>({
       query: (queryArg) => ({
         url: `/api/v1/media/${encodeURIComponent(String(queryArg.mediaId))}/thumbnail`,
         params: {
@@ -154,28 +114,23 @@ const injectedRtkApi = api.injectEndpoints({
   overrideExisting: false,
 });
 export { injectedRtkApi as accountApi };
-export type RenewTokenApiResponse =
-  /** status 200 Successful Response */ SessionResponse;
+export type RenewTokenApiResponse = /** status 200 Successful Response */ SessionResponse;
 export type RenewTokenApiArg = void;
-export type GetProfileApiResponse =
-  /** status 200 Successful Response */ UserResponse;
+export type GetProfileApiResponse = /** status 200 Successful Response */ UserResponse;
 export type GetProfileApiArg = void;
 export type DeleteAccountApiResponse = unknown;
 export type DeleteAccountApiArg = {
   deleteAccountRequest: DeleteAccountRequest;
 };
-export type UpdateProfileApiResponse =
-  /** status 200 Successful Response */ UserResponse;
+export type UpdateProfileApiResponse = /** status 200 Successful Response */ UserResponse;
 export type UpdateProfileApiArg = {
   updateProfileRequest: UpdateProfileRequest;
 };
-export type ChangePasswordApiResponse =
-  /** status 200 Successful Response */ SessionResponse;
+export type ChangePasswordApiResponse = /** status 200 Successful Response */ SessionResponse;
 export type ChangePasswordApiArg = {
   changePasswordRequest: ChangePasswordRequest;
 };
-export type ListAlertsApiResponse =
-  /** status 200 Successful Response */ AlertPageResponse;
+export type ListAlertsApiResponse = /** status 200 Successful Response */ AlertPageResponse;
 export type ListAlertsApiArg = {
   cursor?: string | null;
   limit?: number;
@@ -192,13 +147,11 @@ export type ListConversationsApiArg = {
   cursor?: string | null;
   limit?: number;
 };
-export type GetConversationApiResponse =
-  /** status 200 Successful Response */ ConversationResponse;
+export type GetConversationApiResponse = /** status 200 Successful Response */ ConversationResponse;
 export type GetConversationApiArg = {
   conversationId: string;
 };
-export type ListMessagesApiResponse =
-  /** status 200 Successful Response */ MessagePageResponse;
+export type ListMessagesApiResponse = /** status 200 Successful Response */ MessagePageResponse;
 export type ListMessagesApiArg = {
   conversationId: string;
   cursor?: number | null;
@@ -209,22 +162,18 @@ export type GetMediaSignatureApiResponse =
 export type GetMediaSignatureApiArg = {
   conversationId: string;
 };
-export type ListVisitRequestsApiResponse =
-  /** status 200 Successful Response */ VisitResponse[];
+export type ListVisitRequestsApiResponse = /** status 200 Successful Response */ VisitResponse[];
 export type ListVisitRequestsApiArg = void;
-export type CreateVisitRequestApiResponse =
-  /** status 201 Successful Response */ VisitResponse;
+export type CreateVisitRequestApiResponse = /** status 201 Successful Response */ VisitResponse;
 export type CreateVisitRequestApiArg = {
   createVisitRequest: CreateVisitRequest;
 };
-export type UpdateVisitRequestApiResponse =
-  /** status 200 Successful Response */ VisitResponse;
+export type UpdateVisitRequestApiResponse = /** status 200 Successful Response */ VisitResponse;
 export type UpdateVisitRequestApiArg = {
   visitId: string;
   updateVisitRequest: UpdateVisitRequest;
 };
-export type UploadMediaApiResponse =
-  /** status 201 Successful Response */ MediaResponse;
+export type UploadMediaApiResponse = /** status 201 Successful Response */ MediaResponse;
 export type UploadMediaApiArg = {
   body: {
     file: Blob;
@@ -240,9 +189,9 @@ export type GetMediaThumbnailApiArg = {
   mediaId: string;
   signature?: string | null;
 };
-export type Profession = "grower" | "technician" | "distributor";
-export type Role = "user" | "rep" | "editor";
-export type Language = "en" | "es" | "pt" | "fr";
+export type Profession = 'grower' | 'technician' | 'distributor';
+export type Role = 'user' | 'rep' | 'editor';
+export type Language = 'en' | 'es' | 'pt' | 'fr';
 export type UserResponse = {
   id: string;
   email: string;
@@ -263,7 +212,7 @@ export type UserResponse = {
 };
 export type SessionResponse = {
   access_token: string;
-  token_type: "bearer";
+  token_type: 'bearer';
   user: UserResponse;
 };
 export type ErrorResponse = {
@@ -328,7 +277,7 @@ export type RepresentativeResponse = {
   jobTitle: string | null;
   photoUrl: string | null;
 };
-export type MediaType = "photo" | "video";
+export type MediaType = 'photo' | 'video';
 export type MediaResponse = {
   id: string;
   type: MediaType;
@@ -379,7 +328,7 @@ export type MediaSignatureResponse = {
   signature: string;
   expiresAt: string;
 };
-export type VisitStatus = "open" | "scheduled" | "done" | "cancelled";
+export type VisitStatus = 'open' | 'scheduled' | 'done' | 'cancelled';
 export type VisitResponse = {
   id: string;
   grower: GrowerResponse;
@@ -404,7 +353,7 @@ export type CreateVisitRequest = {
   utcOffsetMinutes?: number;
 };
 export type UpdateVisitRequest = {
-  status: "scheduled" | "done" | "cancelled";
+  status: 'scheduled' | 'done' | 'cancelled';
   /** Defaults to the preferred date */
   scheduledDate?: string | null;
   /** The phone's offset, which decides what today is */

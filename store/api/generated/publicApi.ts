@@ -1,4 +1,4 @@
-import { publicApiBase as api } from "../baseApis";
+import { publicApiBase as api } from '../baseApis';
 const injectedRtkApi = api.injectEndpoints({
   endpoints: (build) => ({
     getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
@@ -7,20 +7,17 @@ const injectedRtkApi = api.injectEndpoints({
     getReadiness: build.query<GetReadinessApiResponse, GetReadinessApiArg>({
       query: () => ({ url: `/api/v1/health/ready` }),
     }),
-    registerAccount: build.mutation<
-      RegisterAccountApiResponse,
-      RegisterAccountApiArg
-    >({
+    registerAccount: build.mutation<RegisterAccountApiResponse, RegisterAccountApiArg>({
       query: (queryArg) => ({
         url: `/api/v1/auth/register`,
-        method: "POST",
+        method: 'POST',
         body: queryArg.registerRequest,
       }),
     }),
     createToken: build.mutation<CreateTokenApiResponse, CreateTokenApiArg>({
       query: (queryArg) => ({
         url: `/api/v1/auth/token`,
-        method: "POST",
+        method: 'POST',
         body: queryArg.bodyCreateToken,
       }),
     }),
@@ -30,7 +27,7 @@ const injectedRtkApi = api.injectEndpoints({
     >({
       query: (queryArg) => ({
         url: `/api/v1/auth/password-reset`,
-        method: "POST",
+        method: 'POST',
         body: queryArg.passwordResetRequest,
       }),
     }),
@@ -40,20 +37,17 @@ const injectedRtkApi = api.injectEndpoints({
     >({
       query: (queryArg) => ({
         url: `/api/v1/auth/password-reset/confirm`,
-        method: "POST",
+        method: 'POST',
         body: queryArg.confirmPasswordResetRequest,
       }),
     }),
     listRegions: build.query<ListRegionsApiResponse, ListRegionsApiArg>({
       query: () => ({ url: `/api/v1/regions` }),
     }),
-    resolveRegion: build.mutation<
-      ResolveRegionApiResponse,
-      ResolveRegionApiArg
-    >({
+    resolveRegion: build.mutation<ResolveRegionApiResponse, ResolveRegionApiArg>({
       query: (queryArg) => ({
         url: `/api/v1/regions/resolve`,
-        method: "POST",
+        method: 'POST',
         body: queryArg.resolveRegionRequest,
       }),
     }),
@@ -77,10 +71,7 @@ const injectedRtkApi = api.injectEndpoints({
     listDocuments: build.query<ListDocumentsApiResponse, ListDocumentsApiArg>({
       query: () => ({ url: `/api/v1/documents` }),
     }),
-    listAnalysisTypes: build.query<
-      ListAnalysisTypesApiResponse,
-      ListAnalysisTypesApiArg
-    >({
+    listAnalysisTypes: build.query<ListAnalysisTypesApiResponse, ListAnalysisTypesApiArg>({
       query: () => ({ url: `/api/v1/analysis-types` }),
     }),
     listDisorders: build.query<ListDisordersApiResponse, ListDisordersApiArg>({
@@ -91,10 +82,7 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
-    listRecommendations: build.query<
-      ListRecommendationsApiResponse,
-      ListRecommendationsApiArg
-    >({
+    listRecommendations: build.query<ListRecommendationsApiResponse, ListRecommendationsApiArg>({
       query: (queryArg) => ({
         url: `/api/v1/recommendations`,
         params: {
@@ -103,10 +91,7 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
-    listLibraryItems: build.query<
-      ListLibraryItemsApiResponse,
-      ListLibraryItemsApiArg
-    >({
+    listLibraryItems: build.query<ListLibraryItemsApiResponse, ListLibraryItemsApiArg>({
       query: () => ({ url: `/api/v1/library-items` }),
     }),
     listNews: build.query<ListNewsApiResponse, ListNewsApiArg>({
@@ -123,10 +108,7 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/api/v1/news/${encodeURIComponent(String(queryArg.newsItemId))}`,
       }),
     }),
-    getRepresentative: build.query<
-      GetRepresentativeApiResponse,
-      GetRepresentativeApiArg
-    >({
+    getRepresentative: build.query<GetRepresentativeApiResponse, GetRepresentativeApiArg>({
       query: (queryArg) => ({
         url: `/api/v1/representative`,
         params: {
@@ -146,19 +128,15 @@ const injectedRtkApi = api.injectEndpoints({
   overrideExisting: false,
 });
 export { injectedRtkApi as publicApi };
-export type GetHealthApiResponse =
-  /** status 200 Successful Response */ HealthResponse;
+export type GetHealthApiResponse = /** status 200 Successful Response */ HealthResponse;
 export type GetHealthApiArg = void;
-export type GetReadinessApiResponse =
-  /** status 200 Successful Response */ HealthResponse;
+export type GetReadinessApiResponse = /** status 200 Successful Response */ HealthResponse;
 export type GetReadinessApiArg = void;
-export type RegisterAccountApiResponse =
-  /** status 201 Successful Response */ SessionResponse;
+export type RegisterAccountApiResponse = /** status 201 Successful Response */ SessionResponse;
 export type RegisterAccountApiArg = {
   registerRequest: RegisterRequest;
 };
-export type CreateTokenApiResponse =
-  /** status 200 Successful Response */ SessionResponse;
+export type CreateTokenApiResponse = /** status 200 Successful Response */ SessionResponse;
 export type CreateTokenApiArg = {
   bodyCreateToken: BodyCreateToken;
 };
@@ -166,41 +144,32 @@ export type RequestPasswordResetApiResponse = unknown;
 export type RequestPasswordResetApiArg = {
   passwordResetRequest: PasswordResetRequest;
 };
-export type ConfirmPasswordResetApiResponse =
-  /** status 200 Successful Response */ SessionResponse;
+export type ConfirmPasswordResetApiResponse = /** status 200 Successful Response */ SessionResponse;
 export type ConfirmPasswordResetApiArg = {
   confirmPasswordResetRequest: ConfirmPasswordResetRequest;
 };
-export type ListRegionsApiResponse =
-  /** status 200 Successful Response */ RegionResponse[];
+export type ListRegionsApiResponse = /** status 200 Successful Response */ RegionResponse[];
 export type ListRegionsApiArg = void;
-export type ResolveRegionApiResponse =
-  /** status 200 Successful Response */ ResolveRegionResponse;
+export type ResolveRegionApiResponse = /** status 200 Successful Response */ ResolveRegionResponse;
 export type ResolveRegionApiArg = {
   resolveRegionRequest: ResolveRegionRequest;
 };
-export type SearchPlacesApiResponse =
-  /** status 200 Successful Response */ PlaceResponse[];
+export type SearchPlacesApiResponse = /** status 200 Successful Response */ PlaceResponse[];
 export type SearchPlacesApiArg = {
   query: string;
 };
-export type ListNutrientsApiResponse =
-  /** status 200 Successful Response */ NutrientResponse[];
+export type ListNutrientsApiResponse = /** status 200 Successful Response */ NutrientResponse[];
 export type ListNutrientsApiArg = void;
-export type ListCropsApiResponse =
-  /** status 200 Successful Response */ CropResponse[];
+export type ListCropsApiResponse = /** status 200 Successful Response */ CropResponse[];
 export type ListCropsApiArg = void;
-export type ListProductsApiResponse =
-  /** status 200 Successful Response */ ProductResponse[];
+export type ListProductsApiResponse = /** status 200 Successful Response */ ProductResponse[];
 export type ListProductsApiArg = void;
-export type ListDocumentsApiResponse =
-  /** status 200 Successful Response */ DocumentResponse[];
+export type ListDocumentsApiResponse = /** status 200 Successful Response */ DocumentResponse[];
 export type ListDocumentsApiArg = void;
 export type ListAnalysisTypesApiResponse =
   /** status 200 Successful Response */ AnalysisTypeResponse[];
 export type ListAnalysisTypesApiArg = void;
-export type ListDisordersApiResponse =
-  /** status 200 Successful Response */ DisorderResponse[];
+export type ListDisordersApiResponse = /** status 200 Successful Response */ DisorderResponse[];
 export type ListDisordersApiArg = {
   cropId?: string | null;
 };
@@ -213,14 +182,12 @@ export type ListRecommendationsApiArg = {
 export type ListLibraryItemsApiResponse =
   /** status 200 Successful Response */ LibraryItemResponse[];
 export type ListLibraryItemsApiArg = void;
-export type ListNewsApiResponse =
-  /** status 200 Successful Response */ NewsPageResponse;
+export type ListNewsApiResponse = /** status 200 Successful Response */ NewsPageResponse;
 export type ListNewsApiArg = {
   cursor?: string | null;
   limit?: number;
 };
-export type GetNewsItemApiResponse =
-  /** status 200 Successful Response */ NewsItemResponse;
+export type GetNewsItemApiResponse = /** status 200 Successful Response */ NewsItemResponse;
 export type GetNewsItemApiArg = {
   newsItemId: string;
 };
@@ -229,22 +196,21 @@ export type GetRepresentativeApiResponse =
 export type GetRepresentativeApiArg = {
   regionId?: string | null;
 };
-export type GetWeatherApiResponse =
-  /** status 200 Successful Response */ WeatherResponse;
+export type GetWeatherApiResponse = /** status 200 Successful Response */ WeatherResponse;
 export type GetWeatherApiArg = {
   /** A weatherCellId */
   cell: string;
 };
 export type HealthResponse = {
-  status: "ok";
+  status: 'ok';
 };
 export type ErrorResponse = {
   code: string;
   message: string;
 };
-export type Profession = "grower" | "technician" | "distributor";
-export type Role = "user" | "rep" | "editor";
-export type Language = "en" | "es" | "pt" | "fr";
+export type Profession = 'grower' | 'technician' | 'distributor';
+export type Role = 'user' | 'rep' | 'editor';
+export type Language = 'en' | 'es' | 'pt' | 'fr';
 export type UserResponse = {
   id: string;
   email: string;
@@ -265,7 +231,7 @@ export type UserResponse = {
 };
 export type SessionResponse = {
   access_token: string;
-  token_type: "bearer";
+  token_type: 'bearer';
   user: UserResponse;
 };
 export type RegisterRequest = {
@@ -305,7 +271,7 @@ export type RegionResponse = {
   lon: number;
   weatherCellId: string;
 };
-export type MatchType = "inside" | "nearest" | "none";
+export type MatchType = 'inside' | 'nearest' | 'none';
 export type ResolveRegionResponse = {
   regionId: string | null;
   matchType: MatchType;
@@ -336,7 +302,7 @@ export type NutrientResponse = {
   /** Kilograms of `element` in a kilogram of `code` */
   elementFactor: number;
 };
-export type ExtractionBasis = "removal" | "uptake";
+export type ExtractionBasis = 'removal' | 'uptake';
 export type CropNutrientResponse = {
   nutrient: string;
   role: LanguageMap;
@@ -352,7 +318,7 @@ export type CropResponse = {
   yieldName: LanguageMap | null;
   nutrients: CropNutrientResponse[];
 };
-export type ApplicationMethod = "soil" | "foliar" | "fertigation" | "seed";
+export type ApplicationMethod = 'soil' | 'foliar' | 'fertigation' | 'seed';
 export type ProductNutrientResponse = {
   nutrient: string;
   /** % w/w */
@@ -364,8 +330,8 @@ export type LanguageListMap = {
   pt?: string[];
   fr?: string[];
 };
-export type PhysicalForm = "solid" | "liquid";
-export type PackUnit = "kg" | "L";
+export type PhysicalForm = 'solid' | 'liquid';
+export type PackUnit = 'kg' | 'L';
 export type ProductResponse = {
   id: string;
   name: string;
@@ -384,16 +350,16 @@ export type ProductResponse = {
   updatedAt: string;
 };
 export type DocumentKind =
-  | "composition"
-  | "use"
-  | "spec"
-  | "safety"
-  | "method"
-  | "collection"
-  | "sampleForm"
-  | "membership"
-  | "clientForm";
-export type DocumentOwnerType = "product" | "analysis";
+  | 'composition'
+  | 'use'
+  | 'spec'
+  | 'safety'
+  | 'method'
+  | 'collection'
+  | 'sampleForm'
+  | 'membership'
+  | 'clientForm';
+export type DocumentOwnerType = 'product' | 'analysis';
 export type DocumentResponse = {
   id: string;
   title: LanguageMap;
@@ -403,17 +369,16 @@ export type DocumentResponse = {
   ownerType: DocumentOwnerType;
   ownerId: string;
 };
-export type AnalysisKind = "soil" | "plant" | "water";
+export type AnalysisKind = 'soil' | 'plant' | 'water';
 export type AnalysisTypeResponse = {
   id: string;
   kind: AnalysisKind;
   description: LanguageMap;
   documentIds: string[];
 };
-export type DisorderKind = "deficiency" | "toxicity";
-export type Organ = "old_leaf" | "young_leaf" | "fruit" | "root";
-export type Symptom =
-  "yellowing" | "necrosis" | "spots" | "curling" | "reddening" | "deformation";
+export type DisorderKind = 'deficiency' | 'toxicity';
+export type Organ = 'old_leaf' | 'young_leaf' | 'fruit' | 'root';
+export type Symptom = 'yellowing' | 'necrosis' | 'spots' | 'curling' | 'reddening' | 'deformation';
 export type DisorderImageResponse = {
   url: string;
   thumbUrl: string | null;
@@ -437,10 +402,10 @@ export type DisorderResponse = {
   managementAdvice: LanguageMap | null;
   similarDisorderIds: string[];
 };
-export type IrrigationMode = "any" | "rainfed" | "irrigated";
-export type Season = "autumn" | "winter" | "spring" | "summer";
-export type FertilisationType = "base" | "topdress" | "foliar" | "fertigation";
-export type RateUnit = "kg/ha" | "L/ha" | "g/hL";
+export type IrrigationMode = 'any' | 'rainfed' | 'irrigated';
+export type Season = 'autumn' | 'winter' | 'spring' | 'summer';
+export type FertilisationType = 'base' | 'topdress' | 'foliar' | 'fertigation';
+export type RateUnit = 'kg/ha' | 'L/ha' | 'g/hL';
 export type RecommendationRowResponse = {
   id: number;
   order: number;
@@ -467,8 +432,7 @@ export type RecommendationResponse = {
   rows: RecommendationRowResponse[];
   updatedAt: string;
 };
-export type LibraryItemType =
-  "infographic" | "testimonial" | "video" | "technical" | "trial";
+export type LibraryItemType = 'infographic' | 'testimonial' | 'video' | 'technical' | 'trial';
 export type LibraryItemResponse = {
   id: string;
   type: LibraryItemType;
@@ -503,7 +467,7 @@ export type RegionContactResponse = {
   regionName: LanguageMap | null;
   representative: RepresentativeResponse | null;
 };
-export type WeatherDaySource = "observed" | "forecast";
+export type WeatherDaySource = 'observed' | 'forecast';
 export type WeatherDayResponse = {
   regionCellId: string;
   date: string;

@@ -13,6 +13,7 @@ import { PYTHON_PATH } from './python';
 
 const SCHEMA_PATH = 'server/openapi.json';
 const SOCKET_TYPES_PATH = 'store/api/generated/socketEvents.ts';
+const OUTPUT_OPTIONS = { useUnknown: true, prettierConfigFile: '.prettierrc.json' };
 const CLIENTS = [
   { name: 'publicApi', requiresToken: false },
   { name: 'accountApi', requiresToken: true },
@@ -34,7 +35,7 @@ async function generateSocketTypes(): Promise<void> {
   const directory = mkdtempSync(path.join(tmpdir(), 'socket-events-'));
   const schemaFile = path.join(directory, 'openapi.json');
   writeFileSync(schemaFile, JSON.stringify({ ...schema, paths: schema.webhooks }));
-  const source = String(await generateEndpoints({ schemaFile, apiFile: 'api', useUnknown: true }));
+  const source = String(await generateEndpoints({ schemaFile, apiFile: 'api', ...OUTPUT_OPTIONS }));
   writeFileSync(SOCKET_TYPES_PATH, source.slice(source.indexOf('export type')));
   rmSync(directory, { recursive: true });
 }
@@ -52,8 +53,7 @@ async function generateApi(): Promise<void> {
       filterEndpoints: (_name, { operation }) => Boolean(operation.security) === requiresToken,
       hooks: true,
       encodePathParams: true,
-      useUnknown: true,
-      prettierConfigFile: '.prettierrc.json',
+      ...OUTPUT_OPTIONS,
     });
   }
   await generateSocketTypes();

@@ -2,38 +2,31 @@ export type ConnectApiResponse = /** status 200 Successful Response */ unknown;
 export type ConnectApiArg = {
   socketCredentials: SocketCredentials;
 };
-export type JoinApiResponse =
-  /** status 200 Successful Response */ UnreadUpdateEvent;
+export type JoinApiResponse = /** status 200 Successful Response */ UnreadUpdateEvent;
 export type JoinApiArg = {
   payload: string;
 };
-export type PostMessageSendApiResponse =
-  /** status 200 Successful Response */ MessageStatusEvent;
+export type PostMessageSendApiResponse = /** status 200 Successful Response */ MessageStatusEvent;
 export type PostMessageSendApiArg = {
   sendMessageRequest: SendMessageRequest;
 };
-export type ReadApiResponse =
-  /** status 200 Successful Response */ UnreadUpdateEvent;
+export type ReadApiResponse = /** status 200 Successful Response */ UnreadUpdateEvent;
 export type ReadApiArg = {
   readRequest: ReadRequest;
 };
-export type PostMessageNewApiResponse =
-  /** status 200 Successful Response */ unknown;
+export type PostMessageNewApiResponse = /** status 200 Successful Response */ unknown;
 export type PostMessageNewApiArg = {
   messageResponse: MessageResponse;
 };
-export type PostMessageStatusApiResponse =
-  /** status 200 Successful Response */ unknown;
+export type PostMessageStatusApiResponse = /** status 200 Successful Response */ unknown;
 export type PostMessageStatusApiArg = {
   messageStatusEvent: MessageStatusEvent;
 };
-export type PostUnreadUpdateApiResponse =
-  /** status 200 Successful Response */ unknown;
+export type PostUnreadUpdateApiResponse = /** status 200 Successful Response */ unknown;
 export type PostUnreadUpdateApiArg = {
   unreadUpdateEvent: UnreadUpdateEvent;
 };
-export type PostVisitUpdateApiResponse =
-  /** status 200 Successful Response */ unknown;
+export type PostVisitUpdateApiResponse = /** status 200 Successful Response */ unknown;
 export type PostVisitUpdateApiArg = {
   visitUpdateEvent: VisitUpdateEvent;
 };
@@ -63,7 +56,7 @@ export type EventError = {
 export type ErrorAcknowledgement = {
   error: EventError;
 };
-export type MediaType = "photo" | "video";
+export type MediaType = 'photo' | 'video';
 export type MediaResponse = {
   id: string;
   type: MediaType;
@@ -83,7 +76,7 @@ export type MessageResponse = {
   createdAt: string;
 };
 export type MessageStatusEvent = {
-  status: "sent";
+  status: 'sent';
   message: MessageResponse;
 };
 export type SendMessageRequest = {
@@ -99,7 +92,7 @@ export type ReadRequest = {
   /** The last message read */
   sequence: number;
 };
-export type VisitStatus = "open" | "scheduled" | "done" | "cancelled";
+export type VisitStatus = 'open' | 'scheduled' | 'done' | 'cancelled';
 export type VisitUpdateEvent = {
   visitId: string;
   status: VisitStatus;

@@ -3,6 +3,20 @@ import type { Storage } from 'redux-persist';
 import type { KeyValueStorage } from '@/services/keyValueStorage';
 
 const RETRY_DELAY_MS = 5000;
+const READ_RETRY_DELAY_MS = 200;
+const MAX_READ_ATTEMPTS = 5;
+
+/** redux-persist treats a failed read as an empty slice, and its next write erases the stored one. */
+async function readValue(storage: KeyValueStorage, key: string): Promise<string | null> {
+  for (let attempt = 1; attempt < MAX_READ_ATTEMPTS; attempt += 1) {
+    try {
+      return await storage.getItem(key);
+    } catch {
+      await new Promise((resolve) => setTimeout(resolve, READ_RETRY_DELAY_MS));
+    }
+  }
+  return storage.getItem(key);
+}
 
 /**
  * redux-persist forgets a write that fails, as on a full disk. This repeats it until it succeeds
@@ -28,7 +42,7 @@ export function createRetryingStorage(
   }
 
   return {
-    getItem: (key: string) => storage.getItem(key),
+    getItem: (key: string) => readValue(storage, key),
     removeItem: (key: string) => storage.removeItem(key),
     setItem(key: string, value: string) {
       latestValues.set(key, value);
